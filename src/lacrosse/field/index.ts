@@ -1,0 +1,3 @@
+export * from './geometry';
+export { traceCircle, type Marking } from './markings';
+export * from './projection';

@@ -1,0 +1,96 @@
+import { clamp, range, sumBy } from 'es-toolkit/math';
+
+import type { Timing } from '../formats';
+import type { Clock, Stamp } from './types';
+
+export const OPENING_STAMP: Stamp = { period: 1, clockMs: 0 };
+
+export function getPeriodMs(timing: Timing, period: number): number {
+  return period > timing.periodCount ? timing.overtimeMs : timing.periodMs;
+}
+
+export function getRemainingMs(timing: Timing, stamp: Stamp): number {
+  return Math.max(0, getPeriodMs(timing, stamp.period) - stamp.clockMs);
+}
+
+export function compareStamps(first: Stamp, second: Stamp): number {
+  return first.period - second.period || first.clockMs - second.clockMs;
+}
+
+/** Returns the game time at the epoch time `now`, clamped to the period. */
+export function readClock(clock: Clock, now: number): Stamp {
+  const runningMs = clock.runningSince === null ? 0 : Math.max(0, now - clock.runningSince);
+  return {
+    period: clock.period,
+    clockMs: Math.min(clock.clockMs + runningMs, getPeriodMs(clock.timing, clock.period)),
+  };
+}
+
+export type ClockCommand =
+  | { type: 'start' }
+  | { type: 'pause' }
+  | { type: 'setPeriod'; period: number }
+  | { type: 'setElapsed'; clockMs: number }
+  | { type: 'setTiming'; timing: Timing };
+
+function changePeriod(clock: Clock, period: number): Clock {
+  const elapsedByPeriod = [...clock.endedPeriodsMs, clock.clockMs];
+  return {
+    timing: clock.timing,
+    period,
+    // Returning to an earlier period resumes it where it ended.
+    clockMs: elapsedByPeriod[period - 1] ?? 0,
+    runningSince: null,
+    endedPeriodsMs: range(period - 1).map((index) => elapsedByPeriod[index] ?? 0),
+  };
+}
+
+/** Every command is idempotent, so a retry cannot apply one twice. */
+export function applyClockCommand(clock: Clock, command: ClockCommand, now: number): Clock {
+  const sampled: Clock = {
+    ...readClock(clock, now),
+    runningSince: clock.runningSince === null ? null : now,
+    endedPeriodsMs: clock.endedPeriodsMs,
+    timing: clock.timing,
+  };
+  switch (command.type) {
+    case 'start':
+      return { ...sampled, runningSince: now };
+    case 'pause':
+      return { ...sampled, runningSince: null };
+    case 'setPeriod':
+      return command.period === clock.period ? sampled : changePeriod(sampled, command.period);
+    case 'setElapsed':
+      return {
+        ...sampled,
+        clockMs: clamp(command.clockMs, 0, getPeriodMs(clock.timing, clock.period)),
+      };
+    case 'setTiming':
+      return { ...sampled, timing: command.timing };
+  }
+}
+
+/**
+ * Converts `stamp` to milliseconds played since the start. A period that ended early counts its
+ * elapsed time; one whose clock never ran counts its full length.
+ */
+export function convertToGameMs(clock: Clock, stamp: Stamp): number {
+  const getPlayedMs = (period: number): number =>
+    clock.endedPeriodsMs[period - 1] || getPeriodMs(clock.timing, period);
+  return (
+    sumBy(range(1, stamp.period), getPlayedMs) + Math.min(stamp.clockMs, getPlayedMs(stamp.period))
+  );
+}
+
+/** Returns a paused clock on which every regulation period ran to its full length. */
+export function completeRegulation(clock: Clock): Clock {
+  const { timing } = clock;
+  const period = Math.max(clock.period, timing.periodCount);
+  return {
+    timing,
+    period,
+    runningSince: null,
+    clockMs: period > timing.periodCount ? clock.clockMs : timing.periodMs,
+    endedPeriodsMs: range(1, period).map((endedPeriod) => getPeriodMs(timing, endedPeriod)),
+  };
+}

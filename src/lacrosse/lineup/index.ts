@@ -1,0 +1,3 @@
+export * from './assignments';
+export * from './auto-lineup';
+export * from './formations';

@@ -1,0 +1,95 @@
+import { partition } from 'es-toolkit/array';
+
+import { normalizeText } from '@/lib/text';
+
+import type { Role } from '../formats';
+import { isPositionText, parseNumberCell, parsePositions } from './vocabulary';
+
+export interface ParsedName {
+  name: string;
+  number: number | null;
+  positions: Role[];
+}
+
+/** Email addresses, URLs, and digit groups long enough to be phone numbers or dates. */
+const CONTACT_PATTERN =
+  /[^\s,;]+@[^\s,;]+|https?:\S+|[+(]?\b\d{3}[\d\s()./-]{3,}\d|\b\d{1,4}[./-]\d{1,4}[./-]\d{1,4}\b/g;
+const SEPARATOR_PATTERN = /[,;|:\t()[\]]|\s[-–—/]\s/;
+const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv)\.?$/i;
+const CAPTAIN_PATTERN = /\((c|capt\.?|(co-)?captain|부?주장)\)|[©*]/gi;
+const LEADING_NUMBER_PATTERN = /^(?:#|no\.?)?\s*(\d{1,3})(?:번|[.)-]|\s|(?=[가-힣]))\s*/i;
+const TRAILING_NUMBER_PATTERN = /(?:\s*#\s*|\s+)(\d{1,3})번?(?=\s|$)/;
+const HANGUL_PATTERN = /^[가-힣]+$/;
+
+/** Korean names are written family name first, without a space. */
+export function joinNameParts(firstName: string, lastName: string): string {
+  const isKorean = HANGUL_PATTERN.test(firstName) && HANGUL_PATTERN.test(lastName);
+  return isKorean ? lastName + firstName : normalizeText(`${firstName} ${lastName}`);
+}
+
+/** Removes captain marks and contact details, and reorders "Last, First". */
+export function cleanName(text: string): string {
+  const parts = text
+    .replace(CAPTAIN_PATTERN, '')
+    .replace(CONTACT_PATTERN, '')
+    .split(',')
+    .map(normalizeText)
+    .filter(Boolean);
+  const [suffixes, names] = partition(parts, (part) => SUFFIX_PATTERN.test(part));
+  const name = names.length === 2 ? joinNameParts(names[1], names[0]) : (names[0] ?? '');
+  return [name, ...suffixes].join(' ');
+}
+
+/** Splits "Sam Lee attack". A single letter after a one-word name is an initial, as in "Sam D". */
+function splitTrailingPosition(text: string): [name: string, position: string] {
+  const words = text.split(' ');
+  const index = words.findIndex((_, start) => {
+    const tail = words.slice(start).join(' ');
+    const isInitial =
+      /^[a-z]\.$/i.test(tail) ||
+      (tail.length === 1 && start === 1 && !HANGUL_PATTERN.test(words[0]));
+    return start > 0 && !isInitial && isPositionText(tail);
+  });
+  return index === -1
+    ? [text, '']
+    : [words.slice(0, index).join(' '), words.slice(index).join(' ')];
+}
+
+/** Reads a typed line such as "#7 Sam Lee, attack", "Lee, Sam (12)" or "7번 김민준 골리". */
+export function parseTypedLine(line: string): ParsedName {
+  const text = normalizeText(
+    line
+      .replace(CONTACT_PATTERN, ',')
+      .replace(CAPTAIN_PATTERN, '')
+      .replace(/^\s*[-•·]\s+/, ''),
+  );
+  // In a numbered list, "#7" is the jersey number and "1." is only the ordinal.
+  const entry = text.includes('#') ? text.replace(/^\d+[.)]\s*/, '') : text;
+  const numberMatch = LEADING_NUMBER_PATTERN.exec(entry) ?? TRAILING_NUMBER_PATTERN.exec(entry);
+  const remainder = numberMatch ? entry.replace(numberMatch[0], ';') : entry;
+  const segments = remainder
+    .split(SEPARATOR_PATTERN)
+    .map((segment) => segment.replace(/^[\s\-–—]+|[\s\-–—]+$/g, ''))
+    .filter(Boolean);
+
+  const [first = '', ...others] = segments.filter(
+    (segment) => !/\d/.test(segment) && !isPositionText(segment),
+  );
+  const isLastNameFirst =
+    !first.includes(' ') && others.length > 0 && remainder.includes(`${first},`);
+  const nameParts = [
+    first,
+    ...others.filter(
+      (part, index) => SUFFIX_PATTERN.test(part) || (isLastNameFirst && index === 0),
+    ),
+  ];
+  const [name, trailingPosition] = splitTrailingPosition(nameParts.join(', '));
+  const numbers = [numberMatch?.[1] ?? '', ...segments].flatMap(
+    (segment) => parseNumberCell(segment) ?? [],
+  );
+  return {
+    name: cleanName(name),
+    number: numbers[0] ?? null,
+    positions: parsePositions([trailingPosition, ...segments.filter(isPositionText)].join('/')),
+  };
+}
