@@ -1,0 +1,73 @@
+import { sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array';
+
+import { RuleViolationError } from '@/lacrosse/rule-violation';
+
+import type { Session } from '../connection';
+import { replaceAllData } from '../reset';
+import { requireRow } from '../rows';
+import { restorePoints } from '../schema';
+import { createBackup } from './create';
+import {
+  BACKUP_TABLES,
+  ROWS_PER_BATCH,
+  type Backup,
+  type BackupTable,
+  type ProgressListener,
+} from './format';
+import { parseBackup } from './parse';
+
+/** Binds the whole batch as one JSON parameter, which SQLite unpacks. */
+async function insertRows(
+  session: Session,
+  { table, columns }: BackupTable,
+  rows: unknown[][],
+): Promise<void> {
+  const names = sql.join(
+    columns.map(({ name }) => sql.identifier(name)),
+    sql`, `,
+  );
+  const values = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+  try {
+    await session.run(
+      sql`insert into ${table} (${names}) select ${values} from json_each(${JSON.stringify(rows)})`,
+    );
+  } catch (error) {
+    const isConstraintFailure =
+      error instanceof Error && /constraint failed/.test(String(error.cause));
+    throw isConstraintFailure ? new RuleViolationError('damagedBackup') : error;
+  }
+}
+
+async function loadBackup(
+  session: Session,
+  backup: Backup,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const batches = BACKUP_TABLES.flatMap((table) =>
+    chunk(backup.tables[table.name].rows, ROWS_PER_BATCH).map((rows) => ({ table, rows })),
+  );
+  await replaceAllData(session, async () => {
+    for (const [index, { table, rows }] of batches.entries()) {
+      await insertRows(session, table, rows);
+      onProgress?.((index + 1) / batches.length);
+    }
+  });
+}
+
+/** Replaces all data with `backup`, and keeps the replaced data as the restore point. */
+export async function restoreBackup(
+  session: Session,
+  backup: Backup,
+  now: Date,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const replaced = await createBackup(session, now);
+  await loadBackup(session, backup, onProgress);
+  await session.insert(restorePoints).values({ createdAt: now.toISOString(), backup: replaced });
+}
+
+export async function undoRestore(session: Session, onProgress?: ProgressListener): Promise<void> {
+  const { backup } = requireRow(await session.select().from(restorePoints));
+  await loadBackup(session, parseBackup(backup), onProgress);
+}

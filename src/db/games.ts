@@ -1,0 +1,120 @@
+import { eq } from 'drizzle-orm';
+import { range } from 'es-toolkit/math';
+
+import {
+  applyClockCommand,
+  createMatchEvent,
+  type Clock,
+  type ClockCommand,
+  type EventKind,
+  type LogChange,
+  type MatchEvent,
+  type Score,
+} from '@/lacrosse/game';
+import { listAssignedIds } from '@/lacrosse/lineup';
+import { RuleViolationError } from '@/lacrosse/rule-violation';
+import { createEventDetails } from '@/lacrosse/schedule';
+
+import { addAppearances } from './appearances';
+import type { Session, WriteContext } from './connection';
+import { createEvent } from './events';
+import { findLiveGame, readGameRecord, readGameRow, type GameRecord } from './game-records';
+import { writeLogChange } from './match-events';
+import { assertModeUnlocked } from './mode-lock';
+import { saveRotationPlan } from './rotation-plans';
+import { events, games } from './schema';
+
+/** Stores the projected start of a scheduled game, which no longer follows its team from here on. */
+async function writeGameStart(session: Session, { game, plan }: GameRecord): Promise<void> {
+  await session.update(games).set(game).where(eq(games.id, game.id));
+  await session.update(events).set({ cancelled: false }).where(eq(events.id, game.id));
+  await addAppearances(session, game.id, listAssignedIds(game.starters));
+  if (plan) await saveRotationPlan(session, game.id, plan);
+}
+
+export async function startGame(session: Session, teamId: string, gameId: string): Promise<void> {
+  const record = await readGameRecord(session, teamId, gameId);
+  if (record.game.status !== 'scheduled') return;
+  if (await findLiveGame(session)) throw new RuleViolationError('liveGameExists');
+  await writeGameStart(session, { ...record, game: { ...record.game, status: 'live' } });
+}
+
+/** Creates and starts a game with no opponent, and returns its id. */
+export async function startUnscheduledGame(
+  session: Session,
+  teamId: string,
+  { id, now }: WriteContext,
+): Promise<string> {
+  await createEvent(session, teamId, { ...createEventDetails('game', now.toISOString()), id });
+  await startGame(session, teamId, id);
+  return id;
+}
+
+export async function setStartingLineup(
+  session: Session,
+  gameId: string,
+  lineupId: string | null,
+): Promise<void> {
+  await session.update(games).set({ lineupId }).where(eq(games.id, gameId));
+}
+
+export async function updateClock(
+  session: Session,
+  gameId: string,
+  command: ClockCommand,
+  { now }: WriteContext,
+): Promise<Clock> {
+  await assertModeUnlocked(session, gameId);
+  const { game } = await readGameRow(session, gameId);
+  const clock = applyClockCommand(game, command, now.getTime());
+  await session.update(games).set(clock).where(eq(games.id, gameId));
+  return clock;
+}
+
+export async function endGame(
+  session: Session,
+  gameId: string,
+  context: WriteContext,
+): Promise<void> {
+  await updateClock(session, gameId, { type: 'pause' }, context);
+  await session.update(games).set({ status: 'final' }).where(eq(games.id, gameId));
+}
+
+/** Adds untimed goals of `kind`, or removes the last ones, until there are `goalCount`. */
+function buildGoalCountChange(
+  log: MatchEvent[],
+  kind: EventKind,
+  goalCount: number,
+  { id, now }: WriteContext,
+): LogChange {
+  const goals = log.filter((event) => event.kind === kind);
+  return {
+    saved: range(goals.length, goalCount).map((index) =>
+      createMatchEvent(`${id}-${kind}-${index}`, now.getTime(), { kind }),
+    ),
+    removedIds: goals.slice(goalCount).map((goal) => goal.id),
+  };
+}
+
+/** Makes a game final with only its score. Nobody is assumed to have started. */
+export async function enterFinalScore(
+  session: Session,
+  teamId: string,
+  gameId: string,
+  score: Score,
+  context: WriteContext,
+): Promise<void> {
+  const record = await readGameRecord(session, teamId, gameId);
+  if (record.game.status === 'scheduled') {
+    await writeGameStart(session, {
+      ...record,
+      game: { ...record.game, status: 'final', starters: {} },
+    });
+  }
+  await writeLogChange(session, gameId, (log) =>
+    buildGoalCountChange(log, 'goal', score.ourScore, context),
+  );
+  await writeLogChange(session, gameId, (log) =>
+    buildGoalCountChange(log, 'oppgoal', score.theirScore, context),
+  );
+}

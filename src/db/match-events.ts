@@ -1,0 +1,48 @@
+import { eq, inArray } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit/array';
+
+import {
+  applyLogChange,
+  countScore,
+  diffLogs,
+  sortLog,
+  type LogChange,
+  type MatchEvent,
+} from '@/lacrosse/game';
+
+import type { Session } from './connection';
+import { assertModeUnlocked } from './mode-lock';
+import { upsertRows } from './rows';
+import { games, matchEvents } from './schema';
+
+export interface LogWriteResult {
+  log: MatchEvent[];
+  /** The change that undoes the write. */
+  inverse: LogChange;
+}
+
+export async function readLog(session: Session, gameId: string): Promise<MatchEvent[]> {
+  return sortLog(await session.select().from(matchEvents).where(eq(matchEvents.gameId, gameId)));
+}
+
+/** The only write path for match events. `buildChange` receives the stored log. */
+export async function writeLogChange(
+  session: Session,
+  gameId: string,
+  buildChange: (log: MatchEvent[]) => LogChange,
+): Promise<LogWriteResult> {
+  await assertModeUnlocked(session, gameId);
+  const previous = await readLog(session, gameId);
+  const log = applyLogChange(previous, buildChange(previous));
+  const { saved, removedIds } = diffLogs(previous, log);
+  if (removedIds.length > 0)
+    await session.delete(matchEvents).where(inArray(matchEvents.id, removedIds));
+  // Goals are written before the assists that reference them.
+  const rows = sortBy(saved, [(event) => event.goalId !== null]).map((event) => ({
+    ...event,
+    gameId,
+  }));
+  await upsertRows(session, matchEvents, matchEvents.id, rows);
+  await session.update(games).set(countScore(log)).where(eq(games.id, gameId));
+  return { log, inverse: diffLogs(log, previous) };
+}

@@ -1,0 +1,17 @@
+import type { Services } from '@/services';
+
+import { deviceDatabase } from './database';
+import { DeviceDateInput } from './DeviceDateInput';
+import { deviceFiles } from './files';
+import { devicePhotos } from './photos';
+import { devicePrinting } from './printing';
+import { deviceSharing } from './sharing';
+
+export const deviceServices: Services = {
+  database: deviceDatabase,
+  files: deviceFiles,
+  sharing: deviceSharing,
+  photos: devicePhotos,
+  printing: devicePrinting,
+  DateInput: DeviceDateInput,
+};
