@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { discardFailedWrites, hideToast, retryFailedWrites, useNotices } from '@/hooks/use-notices';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { AppText } from './AppText';
+import { Chip } from './Chip';
+import { IconButton } from './IconButton';
+import { layout } from './layout-styles';
+import { Touchable } from './Touchable';
+
+/** Shows the toast and the failed-write notice at one edge of its parent. */
+export function NoticeHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const toast = useNotices((state) => state.toast);
+  const failedCount = useNotices((state) => state.failedWrites.length);
+
+  function runToastAction(): void {
+    hideToast();
+    toast?.action?.onPress();
+  }
+
+  return (
+    <View style={[styles.host, styles[edge]]}>
+      {failedCount > 0 && (
+        <View testID="write-failed" style={[styles.notice, styles.failure]}>
+          <AppText variant="label" color="negative" role="alert" style={layout.fill}>
+            {t('common.writeFailed', { count: failedCount })}
+          </AppText>
+          <Chip label={t('common.retry')} isSelected onPress={retryFailedWrites} testID="retry" />
+          <IconButton
+            icon="close"
+            variant="plain"
+            label={t('common.dismiss')}
+            onPress={discardFailedWrites}
+          />
+        </View>
+      )}
+      {toast && (
+        <View style={[styles.notice, styles.toast, !toast.action && styles.passThrough]}>
+          <AppText
+            variant="label"
+            color="onInk"
+            role="status"
+            testID="toast"
+            style={styles.message}
+          >
+            {toast.message}
+          </AppText>
+          {toast.action && (
+            <Touchable onPress={runToastAction} testID="toast-action" style={styles.action}>
+              <AppText variant="strong" color="onInk" style={styles.actionLabel}>
+                {toast.action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    host: {
+      position: 'absolute',
+      left: SPACE.md,
+      right: SPACE.md,
+      alignItems: 'center',
+      gap: SPACE.sm,
+      pointerEvents: 'box-none',
+    },
+    top: { top: SPACE.xs },
+    bottom: { bottom: SPACE.sm },
+    notice: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      maxWidth: '100%',
+      borderRadius: RADIUS.md,
+    },
+    failure: {
+      alignSelf: 'stretch',
+      paddingLeft: SPACE.md,
+      paddingVertical: SPACE.xs,
+      borderWidth: 1,
+      borderColor: colors.negative,
+      backgroundColor: colors.negativeFill,
+    },
+    toast: { backgroundColor: colors.ink },
+    passThrough: { pointerEvents: 'none' },
+    message: { flexShrink: 1, paddingHorizontal: SPACE.lg, paddingVertical: 10 },
+    action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingRight: SPACE.lg },
+    actionLabel: { textDecorationLine: 'underline' },
+  }),
+);

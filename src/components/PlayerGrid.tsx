@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { shortenName } from '@/lacrosse/names';
+import { formatPlayer, type PlayerDraft } from '@/lacrosse/roster';
+import { joinDetails } from '@/lib/text';
+
+import { AppText } from './AppText';
+import { layout } from './layout-styles';
+import { NumberCircle } from './NumberCircle';
+import { Touchable } from './Touchable';
+
+const NAME_WIDTH_EM = 5.4;
+
+interface PlayerGridProps {
+  players: PlayerDraft[];
+  onPick: (player: PlayerDraft) => void;
+  emphasizedIds: (string | null)[];
+  disabledId?: string | null;
+  /** These players leave an empty cell, so that the others keep their positions. */
+  hiddenIds?: string[];
+  getDetail?: (player: PlayerDraft) => string;
+}
+
+/** The number picker: five jersey numbers per row. */
+export function PlayerGrid({
+  players,
+  onPick,
+  emphasizedIds,
+  disabledId,
+  hiddenIds,
+  getDetail,
+}: PlayerGridProps): ReactElement {
+  return (
+    <View style={layout.grid}>
+      {players.map((player) =>
+        hiddenIds?.includes(player.id) ? (
+          <View key={player.id} style={styles.cell} />
+        ) : (
+          <Touchable
+            key={player.id}
+            aria-label={joinDetails(formatPlayer(player), getDetail?.(player))}
+            disabled={player.id === disabledId}
+            onPress={() => onPick(player)}
+            testID={`pick-${player.number}`}
+            style={styles.cell}
+          >
+            <NumberCircle
+              value={player.number}
+              isLarge
+              isEmphasized={emphasizedIds.includes(player.id)}
+            />
+            <AppText variant="caption" numberOfLines={1}>
+              {shortenName(player.name, NAME_WIDTH_EM)}
+            </AppText>
+            {getDetail && (
+              <AppText variant="caption" color="inkMuted" numberOfLines={1}>
+                {getDetail(player)}
+              </AppText>
+            )}
+          </Touchable>
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { width: '20%', minHeight: 78, alignItems: 'center', gap: 2, paddingVertical: 5 },
+});

@@ -1,0 +1,99 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE } from '@/constants/layout';
+import { useNotices } from '@/hooks/use-notices';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { layout } from './layout-styles';
+import { NoticeHost } from './NoticeHost';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** Keeps the focused input and its error above the dock, which rides on the keyboard. */
+const KEYBOARD_CLEARANCE = 110;
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** `fixed` leaves scrolling to the children; `form` also avoids the keyboard. */
+  body?: 'scroll' | 'form' | 'fixed';
+  banner?: ReactNode;
+  dock?: ReactNode;
+  children?: ReactNode;
+}
+
+function ScreenNotices(): ReactNode {
+  const isFocused = useIsFocused();
+  const isCovered = useNotices((state) => state.openSheetCount > 0);
+  return isFocused && !isCovered && <NoticeHost edge="bottom" />;
+}
+
+/** The three zones of every screen: header, body, and a dock of actions under the thumb. */
+export function Screen({
+  body = 'scroll',
+  banner,
+  dock,
+  children,
+  ...header
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isForm = body === 'form';
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: styles.scrollContent,
+    tabIndex: 0,
+    children,
+  } as const;
+  const dockView = dock ? <View style={styles.dock}>{dock}</View> : null;
+  const keyboardOffset = { opened: insets.bottom };
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: header.isTab ? 0 : insets.bottom },
+      ]}
+    >
+      <View style={[layout.fill, layout.contentWidth]}>
+        <ScreenHeader {...header} />
+        {banner}
+        <View style={layout.fill}>
+          {body === 'fixed' && children}
+          {body === 'scroll' && <ScrollView {...scrollProps} />}
+          {isForm && <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollProps} />}
+          {isForm ? (
+            <KeyboardStickyView offset={keyboardOffset} style={styles.noticeLayer}>
+              <ScreenNotices />
+            </KeyboardStickyView>
+          ) : (
+            <ScreenNotices />
+          )}
+        </View>
+        {isForm ? (
+          <KeyboardStickyView offset={keyboardOffset}>{dockView}</KeyboardStickyView>
+        ) : (
+          dockView
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.surface },
+    scrollContent: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg },
+    noticeLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+    dock: {
+      flexDirection: 'row',
+      gap: SPACE.sm,
+      paddingHorizontal: SPACE.md,
+      paddingVertical: SPACE.sm,
+      borderTopWidth: 1,
+      borderColor: colors.fill,
+      backgroundColor: colors.surface,
+    },
+  }),
+);

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, TOUCH_TARGET } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { AppText } from './AppText';
+import type { ChoiceProps } from './ChipGroup';
+import { Touchable } from './Touchable';
+
+/** A single choice among up to four short options. `label` is for screen readers only. */
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  getLabel,
+  testID,
+}: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => (
+        <Touchable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          testID={testID && `${testID}-${option}`}
+          style={[styles.segment, option === value && styles.selected]}
+        >
+          <AppText
+            variant="label"
+            color={option === value ? 'onInk' : 'ink'}
+            isCentered
+            maxFontSizeMultiplier={1.2}
+          >
+            {getLabel(option)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    track: { flexDirection: 'row', borderRadius: RADIUS.md, backgroundColor: colors.fill },
+    segment: {
+      flexGrow: 1,
+      flexShrink: 1,
+      justifyContent: 'center',
+      minWidth: TOUCH_TARGET,
+      minHeight: TOUCH_TARGET,
+      paddingHorizontal: 8,
+      borderRadius: RADIUS.md,
+      borderWidth: 3,
+      borderColor: colors.fill,
+    },
+    selected: { backgroundColor: colors.ink },
+  }),
+);

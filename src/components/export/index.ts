@@ -1,0 +1,2 @@
+export { ExportPage } from './ExportPage';
+export { Poster, type PosterCanvas } from './Poster';

@@ -1,0 +1,10 @@
+export { DraggedItem, DropTarget } from './DragLayer';
+export { Field } from './Field';
+export { FieldArea } from './FieldArea';
+export { FieldThumbnail } from './FieldThumbnail';
+export { GraphicText } from './GraphicText';
+export { Jersey, JERSEY_OUTLINE } from './Jersey';
+export { findNearestSlot, SlotField } from './SlotField';
+export { getTokenFrame, Token } from './Token';
+export { useProjection } from './use-projection';
+export { FormationPicker } from './FormationPicker';

@@ -1,0 +1,53 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack } from '@/hooks/navigation';
+
+import { ConfirmPage } from './ConfirmPage';
+import { Sheet } from './Sheet';
+
+interface DiscardGuard {
+  /** The confirmation sheet, which the screen must render. */
+  discardPrompt: ReactNode;
+  /** Navigates without asking, by default back. */
+  leaveScreen: (navigate?: () => void) => void;
+}
+
+/** Asks before a screen with unsaved changes is removed from the stack. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLeavingRef = useRef(false);
+  const [isAsking, setIsAsking] = useState(false);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (!hasUnsavedChanges || isLeavingRef.current) return;
+        event.preventDefault();
+        setIsAsking(true);
+      }),
+    [navigation, hasUnsavedChanges],
+  );
+
+  function leaveScreen(navigate?: () => void): void {
+    if (isLeavingRef.current) return;
+    isLeavingRef.current = true;
+    setIsAsking(false);
+    (navigate ?? goBack)();
+  }
+
+  const discardPrompt = isAsking && (
+    <Sheet onClose={() => setIsAsking(false)}>
+      <ConfirmPage
+        title={t('common.discardTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('common.discard')}
+        isDestructive
+        onConfirm={leaveScreen}
+      />
+    </Sheet>
+  );
+  return { discardPrompt, leaveScreen };
+}

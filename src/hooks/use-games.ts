@@ -1,0 +1,113 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { listAppearances, saveGameReview, type GameReview } from '@/db/appearances';
+import {
+  findGameRecord,
+  findLiveGame,
+  type GameRecord,
+  type LiveGameSummary,
+} from '@/db/game-records';
+import {
+  endGame,
+  enterFinalScore,
+  setStartingLineup,
+  startGame,
+  startUnscheduledGame,
+  updateClock,
+} from '@/db/games';
+import type { Appearance, Clock, ClockCommand, Score } from '@/lacrosse/game';
+
+import { useDatabaseQuery } from './use-database';
+import { useTeam } from './use-teams';
+import { useWrite, type Write } from './use-write';
+
+export type { GameRecord };
+
+/** Null if the active team has no such game. A scheduled game shows how it would start now. */
+export function useGameRecord(gameId: string): GameRecord | null | undefined {
+  const { id } = useTeam();
+  return useDatabaseQuery(
+    ['game', gameId, id],
+    ['games', 'events', 'teams', 'players', 'lineups'],
+    (session) => findGameRecord(session, id, gameId),
+  );
+}
+
+/** Applies a committed change to the cached record, which is faster than reading it again. */
+export function usePatchGameRecord(
+  gameId: string,
+): (update: (record: GameRecord) => GameRecord) => void {
+  const queryClient = useQueryClient();
+  return (update) =>
+    queryClient.setQueriesData<GameRecord | null>(
+      { queryKey: ['game', gameId] },
+      (record) => record && update(record),
+    );
+}
+
+export function useLiveGame(): LiveGameSummary | null | undefined {
+  return useDatabaseQuery(['live-game'], ['results', 'events'], findLiveGame);
+}
+
+export function useStartGame(gameId: string): Write {
+  const { id } = useTeam();
+  return useWrite(['games', 'results', 'events'], (session) => startGame(session, id, gameId));
+}
+
+/** Yields the id of the new game. */
+export function useStartUnscheduledGame(): Write<void, string> {
+  const { id } = useTeam();
+  return useWrite(['results', 'events'], (session, _input, context) =>
+    startUnscheduledGame(session, id, context),
+  );
+}
+
+export function useSetStartingLineup(gameId: string): Write<string | null> {
+  return useWrite(['games'], (session, lineupId) => setStartingLineup(session, gameId, lineupId));
+}
+
+export function useUpdateClock(gameId: string): Write<ClockCommand> {
+  const patchRecord = usePatchGameRecord(gameId);
+  const write = useWrite<ClockCommand, Clock>(
+    [],
+    (session, command, context) => updateClock(session, gameId, command, context),
+    'autosave',
+  );
+  return (command, callbacks) =>
+    write(command, {
+      onSuccess: (clock) => {
+        patchRecord((record) => ({ ...record, game: { ...record.game, ...clock } }));
+        callbacks?.onSuccess?.();
+      },
+    });
+}
+
+/** Applies several commands in one transaction, and refreshes the plan and minutes they affect. */
+export function useCorrectClock(gameId: string): Write<ClockCommand[]> {
+  return useWrite(['games', 'results'], async (session, commands, context) => {
+    for (const command of commands) await updateClock(session, gameId, command, context);
+  });
+}
+
+export function useEndGame(): Write<string> {
+  return useWrite(['games', 'results'], endGame);
+}
+
+export function useEnterFinalScore(gameId: string): Write<Score> {
+  const { id } = useTeam();
+  return useWrite(['games', 'results', 'events'], (session, score, context) =>
+    enterFinalScore(session, id, gameId, score, context),
+  );
+}
+
+export function useAppearances(gameId: string): Appearance[] | undefined {
+  return useDatabaseQuery(['appearances', gameId], ['games', 'events'], (session) =>
+    listAppearances(session, gameId),
+  );
+}
+
+export function useSaveGameReview(gameId: string): Write<GameReview> {
+  return useWrite(['games', 'results'], (session, review) =>
+    saveGameReview(session, gameId, review),
+  );
+}

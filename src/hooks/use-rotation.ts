@@ -1,0 +1,49 @@
+import { listPlayingTime, readAttendanceSummary, readSeasonDebt } from '@/db/playing-time';
+import { recordPlayedAsPlanned, saveRotationPlan } from '@/db/rotation-plans';
+import type { Player } from '@/lacrosse/roster';
+import type { PlanContext, RotationPlan } from '@/lacrosse/rotation';
+import type { AttendanceSummary, GamePlayingTime } from '@/lacrosse/season';
+
+import { useDatabaseQuery } from './use-database';
+import type { GameRecord } from './use-games';
+import { useRoster } from './use-players';
+import { useSeasonScope } from './use-stats';
+import { useTeam } from './use-teams';
+import { useWrite, type Write } from './use-write';
+
+export function usePlanContext({ game, event, attendance }: GameRecord): PlanContext | undefined {
+  const players = useRoster();
+  // Omits the `results` topic, which would recompute the season after every live event.
+  const seasonDebt = useDatabaseQuery(['season-debt', event.id], ['games', 'events'], (session) =>
+    readSeasonDebt(session, event),
+  );
+  return seasonDebt && { game, players, attendance, seasonDebt };
+}
+
+/** A null plan removes the stored one. */
+export function useSaveRotationPlan(gameId: string): Write<RotationPlan | null> {
+  return useWrite(['games'], (session, plan) => saveRotationPlan(session, gameId, plan));
+}
+
+export function useRecordPlayedAsPlanned(): Write<string> {
+  const { id } = useTeam();
+  return useWrite(['games', 'results'], (session, gameId, context) =>
+    recordPlayedAsPlanned(session, id, gameId, context),
+  );
+}
+
+export function usePlayingTime(): GamePlayingTime[] | undefined {
+  const scope = useSeasonScope();
+  return useDatabaseQuery(['playing-time', scope], ['results', 'events'], (session) =>
+    listPlayingTime(session, scope),
+  );
+}
+
+export function useAttendanceSummary(player: Player): AttendanceSummary | undefined {
+  const scope = useSeasonScope();
+  return useDatabaseQuery(
+    ['attendance-summary', scope, player.id],
+    ['results', 'events', 'players'],
+    (session) => readAttendanceSummary(session, scope, player, new Date()),
+  );
+}

@@ -1,0 +1,78 @@
+import * as english from '../en/transfer';
+import type { Translation } from '../types';
+
+export const transferStrings: Translation<typeof english.transferStrings> = {
+  rosterImport: {
+    title: '명단 가져오기',
+    introduction:
+      'CSV, TSV 또는 엑셀(.xlsx) 파일을 선택하세요. 추가하기 전에 모든 행을 확인할 수 있습니다.',
+    paste: '또는 명단 붙여넣기',
+    pasteExample: '7 이름 어택\n12 이름 골리',
+    privacy: '연락처와 생년월일은 저장하지 않습니다.',
+    preview: '미리보기',
+    commit_other: '선수 {{count}}명 추가',
+    added_other: '선수 {{count}}명을 추가했습니다',
+    columns: '열 선택',
+    column: '{{number}}번째 열',
+    noColumn: '사용 안 함',
+    fields: {
+      name: '전체 이름',
+      firstName: '이름',
+      lastName: '성',
+      number: '등번호',
+      position: '포지션',
+    },
+    garbledHelp: '깨진 글자가 있습니다. 파일을 ‘CSV UTF-8’로 저장하거나 내용을 붙여넣어 주세요.',
+    notes: {
+      staff: '코치·스태프',
+      notPlayer: '선수가 아님',
+      alreadyOnRoster: '이미 로스터에 있음',
+      repeatedRow: '중복된 행',
+      garbled: '글자가 깨졌을 수 있음',
+      invalidName: '이름은 1~40자여야 함',
+      rosterFull: '남은 등번호 없음',
+      returning: '보관한 선수 복귀',
+      missingNumber: '번호 없음: 새 번호 제안',
+      duplicateNumber: '{{number}}번 중복: 새 번호 제안',
+      sharedNumber: '{{number}}번이 명단에 중복됨',
+      missingPosition: '포지션 없음: 미드필드로 지정',
+    },
+  },
+  calendarImport: {
+    title: '캘린더 가져오기',
+    heading: '시즌 일정을 한 번에',
+    introduction:
+      '클럽이나 캘린더 앱에서 받은 .ics 파일을 선택하세요. 새 파일을 가져오면 같은 일정이 갱신됩니다.',
+    commit_other: '일정 {{count}}개 가져오기',
+    imported_other: '일정 {{count}}개를 가져왔습니다',
+    dropped_other: '캘린더에서 빠진 반복 일정 {{count}}개는 취소됨으로 표시합니다.',
+    statuses: {
+      unclassified: '경기도 훈련도 아님: 선택하면 훈련으로 저장',
+      update: '기존 일정 갱신',
+      played: '이미 치른 경기: 그대로 둠',
+    },
+  },
+  backup: {
+    title: '백업',
+    save: '전체 백업',
+    lastMade: '마지막 백업: {{time}}',
+    neverMade: '아직 백업하지 않았습니다',
+    restore: '백업에서 복원',
+    checking: '파일을 확인하는 중…',
+    restoreTitle: '이 백업을 복원할까요?',
+    restoreMessage: '이 기기의 모든 데이터를 바꿉니다. 복원은 나중에 되돌릴 수 있습니다.',
+    restoreAction: '복원',
+    restored: '데이터를 복원했습니다',
+    undo: '복원 되돌리기',
+    undoMessage: '복원 직전의 데이터로 돌아갑니다. 그 뒤에 바꾼 내용은 사라집니다.',
+    progress: '처리 중… {{percent}}%',
+  },
+  spreadsheets: {
+    title: '스프레드시트와 캘린더',
+    description: '로스터, 결과, 기록, 일정',
+    kinds: { roster: '로스터', results: '경기 결과', playerStats: '선수 기록', calendar: '일정' },
+    includeAttributes: '로스터에 능력치 포함',
+    verbatimName: '앱 표시 이름',
+    result: '결과',
+  },
+};

@@ -1,0 +1,105 @@
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { ko } from 'date-fns/locale/ko';
+import type { TFunction } from 'i18next';
+
+import { resolveVariant, type Mode, type Timing, type Variant } from '@/lacrosse/formats';
+import { getRemainingMs, type EventKind, type Stamp, type StatColumn } from '@/lacrosse/game';
+import { listPositions, type PlayerDraft } from '@/lacrosse/roster';
+import type { RuleCode } from '@/lacrosse/rule-violation';
+import type { EventDetails } from '@/lacrosse/schedule';
+import {
+  formatDuration,
+  hasStartTime,
+  parseStartAt,
+  roundToMinutes,
+  type StartAt,
+} from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+
+import type { en } from './en';
+
+export function describeViolation(
+  t: TFunction,
+  code: RuleCode,
+  details: Record<string, string | number> = {},
+): string {
+  return t(`errors.${code}`, { limit: '', value: '', ...details });
+}
+
+export function formatDate(
+  t: TFunction,
+  date: Date,
+  pattern: keyof typeof en.datePatterns,
+): string {
+  return format(date, t(`datePatterns.${pattern}`), {
+    locale: t('common.languageCode') === 'en' ? enUS : ko,
+  });
+}
+
+export function formatStartTime(t: TFunction, startAt: StartAt): string {
+  return hasStartTime(startAt)
+    ? formatDate(t, parseStartAt(startAt), 'time')
+    : t('schedule.timeToBeSet');
+}
+
+export function formatStart(t: TFunction, startAt: StartAt): string {
+  return joinDetails(formatDate(t, parseStartAt(startAt), 'fullDate'), formatStartTime(t, startAt));
+}
+
+export function describeVariant(t: TFunction, variant: Variant): string {
+  return joinDetails(t(`modes.${variant.mode}`), t(`formats.${resolveVariant(variant).format}`));
+}
+
+export function describeTiming(t: TFunction, { periodCount, periodMs }: Timing): string {
+  return t('timing.summary', { periodCount, minutes: roundToMinutes(periodMs) });
+}
+
+export function describePositions(
+  t: TFunction,
+  player: Pick<PlayerDraft, 'position' | 'secondPositions'>,
+): string {
+  return joinDetails(...listPositions(player).map((role) => t(`roles.${role}`)));
+}
+
+export function getGameTitle(t: TFunction, opponent: string): string {
+  return opponent ? t('schedule.versus', { opponent }) : t('eventTypes.game');
+}
+
+export function getEventTitle(t: TFunction, event: EventDetails): string {
+  return event.type === 'game'
+    ? getGameTitle(t, event.opponent)
+    : event.title || t('eventTypes.training');
+}
+
+export function getPeriodLabel(t: TFunction, { periodCount }: Timing, period: number): string {
+  if (period > periodCount) return t('periods.overtime', { number: period - periodCount });
+  if (periodCount === 2) return t(period === 1 ? 'periods.firstHalf' : 'periods.secondHalf');
+  return t(periodCount === 4 ? 'periods.quarter' : 'periods.period', { number: period });
+}
+
+export function formatStamp(t: TFunction, timing: Timing, stamp: Stamp): string {
+  return `${getPeriodLabel(t, timing, stamp.period)} ${formatDuration(getRemainingMs(timing, stamp))}`;
+}
+
+export function formatMinutes(t: TFunction, durationMs: number): string {
+  return t('common.minutes', { minutes: roundToMinutes(durationMs) });
+}
+
+/** The women's game restarts with a draw instead of a face-off. */
+export function getKindLabel(t: TFunction, kind: EventKind, mode: Mode): string {
+  const isDraw = mode === 'women' && (kind === 'faceoffwon' || kind === 'faceofflost');
+  return isDraw ? t(`womensKinds.${kind}`) : t(`kinds.${kind}`);
+}
+
+export function getStatLabel(
+  t: TFunction,
+  column: StatColumn,
+  mode: Mode,
+  length: 'short' | 'long',
+): string {
+  const isDraw =
+    mode === 'women' &&
+    (column === 'faceoffsWon' || column === 'faceoffsLost' || column === 'faceoffRate');
+  return isDraw ? t(`womensStats.${column}.${length}`) : t(`statNames.${column}.${length}`);
+}
