@@ -1,0 +1,37 @@
+import { i18n } from '@/i18n';
+import type { ProductId, PurchaseResult, Services } from '@/services';
+
+import { createLocalAds, type AdsBehavior } from '../local-ads';
+import { createLocalBilling } from '../local-billing';
+import { BrowserDateInput } from './BrowserDateInput';
+import { createBrowserDatabase } from './database';
+import { browserFiles, browserSharing, createBrowserPhotos } from './files';
+import { browserPrinting } from './printing';
+
+const parameters = new URLSearchParams(window.location.search);
+
+i18n.on('languageChanged', (language) => {
+  document.documentElement.lang = language;
+});
+
+export const services: Services = {
+  database: createBrowserDatabase(parameters.get('sample')),
+  files: browserFiles,
+  sharing: browserSharing,
+  photos: createBrowserPhotos(parameters.get('photos') === 'denied'),
+  printing: browserPrinting,
+  DateInput: BrowserDateInput,
+  // `?store=none` omits ads and billing, as the release entry does.
+  ...(parameters.get('store') !== 'none' && {
+    ads: createLocalAds(() =>
+      navigator.onLine ? ((parameters.get('ads') ?? 'loaded') as AdsBehavior) : 'failed',
+    ),
+    billing: createLocalBilling(
+      () =>
+        navigator.onLine
+          ? ((parameters.get('billing') ?? 'purchased') as PurchaseResult)
+          : 'unavailable',
+      parameters.getAll('owned') as ProductId[],
+    ),
+  }),
+};

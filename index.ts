@@ -1,0 +1,4 @@
+import { deviceServices } from '@/device';
+import { registerApp } from '@/register-app';
+
+registerApp(deviceServices);

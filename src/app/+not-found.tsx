@@ -1,0 +1,1 @@
+export { MissingRecordScreen as default } from '@/components/MissingRecordScreen';

@@ -1,0 +1,1 @@
+export { FormationBuilderScreen as default } from '@/features/lineup';

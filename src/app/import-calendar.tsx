@@ -1,0 +1,1 @@
+export { CalendarImportScreen as default } from '@/features/transfer';

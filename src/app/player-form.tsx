@@ -1,0 +1,1 @@
+export { PlayerFormScreen as default } from '@/features/team';

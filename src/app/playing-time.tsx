@@ -1,0 +1,1 @@
+export { TeamTimeScreen as default } from '@/features/rotation';

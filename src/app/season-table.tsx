@@ -1,0 +1,1 @@
+export { SeasonTableScreen as default } from '@/features/stats';

@@ -1,0 +1,1 @@
+export { UniformScreen as default } from '@/features/team';

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+import {
+  listPieces,
+  listStrokes,
+  sortByLayer,
+  type BoardItem,
+  type Frame,
+  type Play,
+} from '@/lacrosse/board';
+import { projectPoint, type Projection } from '@/lacrosse/field';
+import type { Uniform } from '@/lacrosse/uniform';
+import { resamplePolyline, type Point } from '@/lib/geometry';
+
+import { MovingPiece, StaticPiece } from './PieceView';
+import { StrokeLayer } from './StrokeLayer';
+
+const TRACK_POINT_COUNT = 32;
+
+interface PlayLayersProps {
+  play: Play;
+  frames: Frame[];
+  step: number;
+  projection: Projection;
+  uniform: Uniform;
+  /** Animates the pieces. Without it they stand at the start of `step`, as in a diagram. */
+  progress?: SharedValue<number>;
+  hiddenId?: string;
+}
+
+/** The strokes of one step, beneath all pieces. */
+export function PlayLayers({
+  play,
+  frames,
+  step,
+  projection,
+  uniform,
+  progress,
+  hiddenId,
+}: PlayLayersProps): ReactElement {
+  const isShown = ({ id }: BoardItem): boolean => id !== hiddenId;
+  const testID = progress && 'board-item';
+  const pieceProps = { fieldLength: projection.bounds.height, uniform, testID };
+
+  function buildTrack(pieceId: string): Point[][] {
+    return frames.map(({ paths, startPositions }) => {
+      const pixels = (paths[pieceId] ?? [startPositions[pieceId]]).map((point) =>
+        projectPoint(projection, point),
+      );
+      return pixels.length > 2 ? resamplePolyline(pixels, TRACK_POINT_COUNT) : pixels;
+    });
+  }
+
+  return (
+    <>
+      <StrokeLayer
+        strokes={listStrokes(play, step).filter(isShown)}
+        projection={projection}
+        itemTestID={testID}
+      />
+      {sortByLayer(listPieces(play))
+        .filter(isShown)
+        .map((piece) =>
+          progress && frames.some(({ paths }) => paths[piece.id]) ? (
+            <MovingPiece
+              key={piece.id}
+              piece={piece}
+              progress={progress}
+              track={buildTrack(piece.id)}
+              {...pieceProps}
+            />
+          ) : (
+            <StaticPiece
+              key={piece.id}
+              piece={piece}
+              {...projectPoint(projection, frames[step].startPositions[piece.id])}
+              {...pieceProps}
+            />
+          ),
+        )}
+    </>
+  );
+}

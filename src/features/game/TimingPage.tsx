@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { SheetPage, useCloseSheet } from '@/components/sheet';
+import { TimingFields } from '@/components/TimingFields';
+import { useCorrectClock } from '@/hooks/use-games';
+import type { Game } from '@/lacrosse/game';
+
+export function TimingPage({ game }: { game: Game }): ReactElement {
+  const { t } = useTranslation();
+  const correctClock = useCorrectClock(game.id);
+  const closeSheet = useCloseSheet();
+  const [timing, setTiming] = useState(game.timing);
+  return (
+    <SheetPage
+      title={t('timing.title')}
+      footer={
+        <Button
+          label={t('common.save')}
+          onPress={() => correctClock([{ type: 'setTiming', timing }], { onSuccess: closeSheet })}
+          testID="timing-save"
+        />
+      }
+    >
+      <TimingFields timing={timing} onChange={setTiming} />
+    </SheetPage>
+  );
+}

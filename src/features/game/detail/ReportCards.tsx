@@ -1,0 +1,122 @@
+import { sortBy } from 'es-toolkit/array';
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { BoxScoreTables } from '@/components/BoxScoreTables';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { layout } from '@/components/layout-styles';
+import { Sheet } from '@/components/sheet';
+import { useGameLogWriter } from '@/hooks/use-game-log';
+import { useAppearances, type GameRecord } from '@/hooks/use-games';
+import { useIsModeLocked } from '@/hooks/use-mode-lock';
+import { useAllPlayers } from '@/hooks/use-players';
+import {
+  buildBoxScore,
+  listRecordedPlayerIds,
+  tallyLog,
+  type Game,
+  type MatchEvent,
+} from '@/lacrosse/game';
+import { formatPlayer } from '@/lacrosse/roster';
+
+import { EventEditorPage } from '../log/EventEditorPage';
+import { LogEntry } from '../log/LogList';
+
+const RECENT_EVENT_COUNT = 5;
+
+export function BoxScoreCard({ record: { game, log } }: { record: GameRecord }): ReactNode {
+  const { t } = useTranslation();
+  const players = useAllPlayers();
+  const appearances = useAppearances(game.id);
+  if (!appearances || log.every(({ period, playerId }) => period === null && playerId === null))
+    return null;
+  const appearedIds = [
+    ...listRecordedPlayerIds(game, log),
+    ...appearances.map(({ playerId }) => playerId),
+  ];
+  return (
+    <Card title={t('game.boxScore')}>
+      <BoxScoreTables
+        boxScore={buildBoxScore(tallyLog(log))}
+        players={players.filter(({ id }) => appearedIds.includes(id))}
+        mode={game.mode}
+      />
+    </Card>
+  );
+}
+
+export function ReviewCard({ game }: { game: Game }): ReactNode {
+  const { t } = useTranslation();
+  const players = useAllPlayers();
+  const appearances = useAppearances(game.id) ?? [];
+  const rated = players.flatMap((player) => {
+    const rating = appearances.find(({ playerId }) => playerId === player.id)?.rating;
+    return rating ? { player, rating } : [];
+  });
+  if (rated.length === 0 && !game.notes) return null;
+  return (
+    <Card title={t('ratings.title')}>
+      {game.notes ? <AppText testID="game-notes">{game.notes}</AppText> : null}
+      {sortBy(rated, [({ rating }) => -rating]).map(({ player, rating }) => (
+        <View key={player.id} accessible style={layout.row}>
+          <AppText variant="label" style={layout.fill}>
+            {formatPlayer(player)}
+          </AppText>
+          <AppText variant="strong" testID={`rating-${player.number}`}>
+            {rating}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function LogCard({ record }: { record: GameRecord }): ReactElement {
+  const { t } = useTranslation();
+  const { game, log } = record;
+  const writer = useGameLogWriter(game.id);
+  const isLocked = useIsModeLocked(game);
+  const [editedEvent, setEditedEvent] = useState<MatchEvent | null>(null);
+  const recentEvents = log
+    .filter(({ kind }) => kind !== 'substitution')
+    .slice(-RECENT_EVENT_COUNT)
+    .reverse();
+  return (
+    <Card
+      title={t('game.log')}
+      accessory={
+        <AppText variant="detail" color="inkMuted" testID="event-count">
+          {t('game.eventCount', { count: log.length })}
+        </AppText>
+      }
+    >
+      <View>
+        {recentEvents.map((event) => (
+          <LogEntry
+            key={event.id}
+            event={event}
+            mode={game.mode}
+            timing={game.timing}
+            disabled={isLocked}
+            onPress={setEditedEvent}
+          />
+        ))}
+      </View>
+      <Chip
+        icon="list-outline"
+        label={t('game.fullLog')}
+        onPress={() => router.navigate(`/game/${game.id}/log`)}
+        testID="open-log"
+      />
+      {editedEvent && (
+        <Sheet onClose={() => setEditedEvent(null)}>
+          <EventEditorPage record={record} event={editedEvent} writer={writer} />
+        </Sheet>
+      )}
+    </Card>
+  );
+}

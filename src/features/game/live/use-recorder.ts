@@ -1,0 +1,103 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { GameLogWriter } from '@/hooks/use-game-log';
+import type { GameRecord } from '@/hooks/use-games';
+import { showToast } from '@/hooks/use-notices';
+import { useAllPlayers } from '@/hooks/use-players';
+import {
+  findGoalieId,
+  findPenaltyWarning,
+  type EventKind,
+  type MatchEventDraft,
+} from '@/lacrosse/game';
+import { listAssistableGoals, startEventDraft } from '@/lacrosse/game/event-drafts';
+import { joinDetails } from '@/lib/text';
+
+import { describeEvent } from '../log/describe-event';
+
+/** A second tap on the same one-tap shortcut within this interval is a double tap. */
+const DOUBLE_TAP_MS = 400;
+
+/** An event that has its id and stamp, and waits for its player. */
+export interface PendingPick {
+  draft: MatchEventDraft;
+  /** For an assist, its goal. */
+  goal?: MatchEventDraft;
+}
+
+export interface Recorder {
+  pending: PendingPick | null;
+  /** Stamps an event and asks for its player. */
+  startEvent: (kind: EventKind) => void;
+  pickPlayer: (playerId: string | null) => void;
+  cancelPick: () => void;
+  updateEvent: (event: MatchEventDraft) => void;
+  /** Records in one tap, crediting the goalie who is in goal. */
+  recordShortcut: (kind: 'save' | 'oppgoal' | 'opppenalty') => void;
+}
+
+export function useRecorder({ game, log }: GameRecord, writer: GameLogWriter): Recorder {
+  const { t } = useTranslation();
+  const players = useAllPlayers();
+  const [pending, setPending] = useState<PendingPick | null>(null);
+  const lastShortcutRef = useRef({ kind: '', time: 0 });
+  const createDraft = (kind: EventKind): MatchEventDraft =>
+    startEventDraft(randomUUID(), Date.now(), kind, game, log);
+
+  function saveAndAnnounce(events: MatchEventDraft[]): void {
+    const event = events[events.length - 1];
+    writer.saveEvents(events, (savedLog) => {
+      const warning =
+        event.penalty && event.playerId ? findPenaltyWarning(savedLog, event.playerId) : null;
+      showToast(
+        joinDetails(
+          t('common.savedNamed', { name: describeEvent(t, event, game.mode, players) }),
+          warning && t(`penalties.warnings.${warning}`),
+        ),
+      );
+    });
+  }
+
+  function startEvent(kind: EventKind): void {
+    const goal = kind === 'assist' ? listAssistableGoals(log).at(-1) : undefined;
+    if (kind === 'assist' && !goal) showToast(t('errors.assistWithoutGoal'));
+    else setPending({ draft: { ...createDraft(kind), goalId: goal?.id ?? null }, goal });
+  }
+
+  function pickPlayer(playerId: string | null): void {
+    if (!pending) return;
+    const event = { ...pending.draft, playerId };
+    setPending(
+      event.kind === 'goal'
+        ? {
+            goal: event,
+            draft: { ...createDraft('assist'), goalId: event.id, batchId: event.batchId },
+          }
+        : null,
+    );
+    if (event.kind === 'assist' && playerId === null) return;
+    // The goal of the same batch is saved again, in case its own write failed.
+    saveAndAnnounce(pending.goal?.batchId === event.batchId ? [pending.goal, event] : [event]);
+  }
+
+  function recordShortcut(kind: EventKind): void {
+    const time = performance.now();
+    const last = lastShortcutRef.current;
+    if (last.kind === kind && time - last.time < DOUBLE_TAP_MS) return;
+    lastShortcutRef.current = { kind, time };
+    saveAndAnnounce([
+      { ...createDraft(kind), playerId: kind === 'opppenalty' ? null : findGoalieId(game, log) },
+    ]);
+  }
+
+  return {
+    pending,
+    startEvent,
+    pickPlayer,
+    recordShortcut,
+    cancelPick: () => setPending(null),
+    updateEvent: (event) => saveAndAnnounce([event]),
+  };
+}

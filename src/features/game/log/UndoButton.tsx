@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/Chip';
+import { useHasUndoEntries, type GameLogWriter } from '@/hooks/use-game-log';
+import type { GameRecord } from '@/hooks/use-games';
+import { useIsModeLocked } from '@/hooks/use-mode-lock';
+import { showToast } from '@/hooks/use-notices';
+import { useAllPlayers } from '@/hooks/use-players';
+import type { LogChange } from '@/lacrosse/game';
+
+import { describeEvent } from './describe-event';
+
+export function UndoButton({
+  record,
+  writer,
+}: {
+  record: GameRecord;
+  writer: GameLogWriter;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { game, log } = record;
+  const players = useAllPlayers();
+  const isLocked = useIsModeLocked(game);
+  const hasUndoEntries = useHasUndoEntries(game.id);
+
+  function announceUndo({ saved: [event] }: LogChange): void {
+    showToast(
+      event
+        ? t('game.undone', { name: describeEvent(t, event, game.mode, players) })
+        : t('game.deletionUndone'),
+    );
+  }
+
+  return (
+    <Chip
+      icon="arrow-undo-outline"
+      label={t('common.undo')}
+      disabled={isLocked || (log.length === 0 && !hasUndoEntries)}
+      onPress={() => writer.undoLastChange(announceUndo)}
+      testID="live-undo"
+    />
+  );
+}

@@ -1,0 +1,168 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { layout } from '@/components/layout-styles';
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
+import { NumberCircle } from '@/components/NumberCircle';
+import { PlayerRow } from '@/components/PlayerRow';
+import { Screen } from '@/components/Screen';
+import { useDiscardGuard } from '@/components/sheet';
+import { TextField } from '@/components/TextField';
+import { useDraft } from '@/hooks/use-draft';
+import { useAppearances, useSaveGameReview, type GameRecord } from '@/hooks/use-games';
+import { useIsModeLocked } from '@/hooks/use-mode-lock';
+import { useAllPlayers } from '@/hooks/use-players';
+import { getEventTitle } from '@/i18n/labels';
+import { formatScore, listRecordedPlayerIds, type Appearance } from '@/lacrosse/game';
+import type { Player } from '@/lacrosse/roster';
+import { findById } from '@/lib/collections';
+import { joinDetails } from '@/lib/text';
+
+import { ModeLockNotice } from '../ModeLockNotice';
+import { RatingPad } from './RatingPad';
+
+export function RatingsScreen({ record }: { record: GameRecord }): ReactElement {
+  const appearances = useAppearances(record.game.id);
+  return appearances ? (
+    <RatingsEditor record={record} stored={appearances} />
+  ) : (
+    <MissingRecordScreen isLoading />
+  );
+}
+
+function RatingsEditor({
+  record: { game, event, log },
+  stored,
+}: {
+  record: GameRecord;
+  stored: Appearance[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const players = useAllPlayers();
+  const isLocked = useIsModeLocked(game);
+  const saveReview = useSaveGameReview(game.id);
+  const { draft, updateDraft, isEdited } = useDraft(() => ({
+    appearances: stored,
+    notes: game.notes,
+  }));
+  const { discardPrompt, leaveScreen } = useDiscardGuard(isEdited);
+  const recordedIds = listRecordedPlayerIds(game, log);
+  const findAppearance = (id: string): Appearance | undefined =>
+    draft.appearances.find(({ playerId }) => playerId === id);
+  const appeared = players.filter(({ id }) => recordedIds.includes(id) || findAppearance(id));
+  const tickable = players.filter(
+    ({ id, archived }) => !recordedIds.includes(id) && (!archived || findAppearance(id)),
+  );
+  const [selectedId, setSelectedId] = useState<string | undefined>(appeared[0]?.id);
+  const selectedPlayer = findById(appeared, selectedId);
+
+  /** An undefined `appearance` removes the player's. */
+  function replaceAppearance(id: string, appearance: Appearance | undefined): void {
+    updateDraft({
+      appearances: [
+        ...draft.appearances.filter(({ playerId }) => playerId !== id),
+        ...(appearance ? [appearance] : []),
+      ],
+    });
+  }
+
+  function togglePlayed(playerId: string): void {
+    replaceAppearance(playerId, findAppearance(playerId) ? undefined : { playerId, rating: null });
+    setSelectedId(playerId);
+  }
+
+  function ratePlayer(player: Player, rating: number | null): void {
+    replaceAppearance(player.id, { playerId: player.id, rating });
+    setSelectedId(appeared[appeared.indexOf(player) + 1]?.id);
+  }
+
+  const openGame = (): void => leaveScreen(() => router.dismissTo(`/game/${game.id}`));
+  return (
+    <Screen
+      body="form"
+      title={t('ratings.title')}
+      subtitle={joinDetails(formatScore(game), getEventTitle(t, event))}
+      banner={<ModeLockNotice game={game} />}
+      dock={
+        <View style={[layout.fill, layout.stack]}>
+          {selectedPlayer && !isLocked && (
+            <RatingPad
+              player={selectedPlayer}
+              rating={findAppearance(selectedPlayer.id)?.rating ?? null}
+              onRate={(rating) => ratePlayer(selectedPlayer, rating)}
+            />
+          )}
+          <Button
+            label={t('common.save')}
+            disabled={isLocked}
+            onPress={() => saveReview(draft, { onSuccess: openGame })}
+            testID="ratings-save"
+          />
+        </View>
+      }
+    >
+      <TextField
+        label={t('ratings.notes')}
+        value={draft.notes}
+        onChangeText={(notes) => updateDraft({ notes })}
+        onFocus={() => setSelectedId(undefined)}
+        multiline
+        testID="ratings-notes"
+      />
+      {appeared.length > 0 && (
+        <RowGroup title={t('ratings.played')}>
+          {appeared.map((player) => (
+            <RatingRow
+              key={player.id}
+              player={player}
+              rating={findAppearance(player.id)?.rating ?? null}
+              isSelected={player.id === selectedId}
+              onSelect={setSelectedId}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {tickable.length > 0 && (
+        <RowGroup title={t('ratings.alsoPlayed')}>
+          {tickable.map((player) => (
+            <PlayerRow
+              key={player.id}
+              player={player}
+              role="checkbox"
+              isChecked={appeared.includes(player)}
+              onPress={() => togglePlayed(player.id)}
+              testID={`played-${player.number}`}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {discardPrompt}
+    </Screen>
+  );
+}
+
+interface RatingRowProps {
+  player: Player;
+  rating: number | null;
+  isSelected: boolean;
+  onSelect: (playerId: string) => void;
+}
+
+function RatingRow({ player, rating, isSelected, onSelect }: RatingRowProps): ReactElement {
+  function selectPlayer(): void {
+    Keyboard.dismiss();
+    onSelect(player.id);
+  }
+  return (
+    <PlayerRow
+      player={player}
+      onPress={selectPlayer}
+      trailing={<NumberCircle value={rating ?? '–'} isEmphasized={isSelected} />}
+      testID={`rate-${player.number}`}
+    />
+  );
+}

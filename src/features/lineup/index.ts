@@ -1,0 +1,2 @@
+export { FormationBuilderScreen } from './FormationBuilderScreen';
+export { LineupScreen } from './LineupScreen';

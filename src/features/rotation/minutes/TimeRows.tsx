@@ -1,0 +1,107 @@
+import { sortBy } from 'es-toolkit/array';
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { layout } from '@/components/layout-styles';
+import { LegendItem } from '@/components/LegendItem';
+import { Meter } from '@/components/Meter';
+import { PlayerRow } from '@/components/PlayerRow';
+import { ROLE_COLORS } from '@/constants/colors';
+import { useAllPlayers } from '@/hooks/use-players';
+import { formatMinutes } from '@/i18n/labels';
+import { ROLES } from '@/lacrosse/formats';
+import type { PlayingTime } from '@/lacrosse/game';
+import { findById } from '@/lib/collections';
+import { roundToMinutes } from '@/lib/dates';
+import { formatPercentage, joinDetails } from '@/lib/text';
+
+export function RoleMeter({
+  time,
+  fullScaleMs,
+}: {
+  time: PlayingTime;
+  fullScaleMs: number;
+}): ReactElement {
+  const playedRoles = ROLES.filter((role) => time.msByRole[role] > 0);
+  return (
+    <Meter
+      segments={playedRoles.map((role) => ({
+        fraction: time.msByRole[role] / fullScaleMs,
+        color: ROLE_COLORS[role],
+      }))}
+    />
+  );
+}
+
+/** The share of time present, followed by the minutes per role. */
+export function describePlayingTime(t: TFunction, time: PlayingTime): string {
+  const roles = ROLES.filter((role) => time.msByRole[role] > 0).map(
+    (role) => `${role}\u00a0${roundToMinutes(time.msByRole[role])}`,
+  );
+  return joinDetails(formatPercentage(time.playedMs, time.presentMs), ...roles);
+}
+
+/** One bar per player, most minutes first, divided by role. */
+export function TimeRows({ times }: { times: PlayingTime[] }): ReactElement {
+  const { t } = useTranslation();
+  const players = useAllPlayers();
+  const sorted = sortBy(
+    times.filter(({ presentMs }) => presentMs > 0),
+    [({ playedMs }) => -playedMs],
+  );
+  return (
+    <View style={layout.stack}>
+      <View style={layout.wrap}>
+        {ROLES.map((role) => (
+          <LegendItem key={role} color={ROLE_COLORS[role]} label={t(`roles.${role}`)} />
+        ))}
+      </View>
+      <AppText variant="detail" color="inkMuted">
+        {t('minutes.explanation')}
+      </AppText>
+      <View>
+        {sorted.map((time) => {
+          const player = findById(players, time.playerId);
+          return (
+            player && (
+              <PlayerRow
+                key={player.id}
+                player={player}
+                subtitle={describePlayingTime(t, time)}
+                onPress={() => router.navigate(`/player/${player.id}`)}
+                trailing={
+                  <MinutesLabel playedMs={time.playedMs} testID={`minutes-${player.number}`} />
+                }
+              >
+                <RoleMeter time={time} fullScaleMs={sorted[0].playedMs} />
+              </PlayerRow>
+            )
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function MinutesLabel({
+  playedMs,
+  testID,
+}: {
+  playedMs: number;
+  testID?: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="strong" isTabular testID={testID} style={styles.minutes}>
+      {formatMinutes(t, playedMs)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  minutes: { minWidth: 60, textAlign: 'right' },
+});

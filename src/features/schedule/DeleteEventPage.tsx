@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmPage } from '@/components/sheet';
+import { useAppearances, useGameRecord } from '@/hooks/use-games';
+import { getEventTitle } from '@/i18n/labels';
+import { formatScore } from '@/lacrosse/game';
+import { isPlayed, type ScheduleEntry } from '@/lacrosse/schedule';
+
+interface DeleteEventPageProps {
+  event: ScheduleEntry;
+  onConfirm: () => void;
+  children: ReactNode;
+}
+
+export function DeleteEventPage({
+  event,
+  onConfirm,
+  children,
+}: DeleteEventPageProps): ReactElement {
+  const { t } = useTranslation();
+  const record = useGameRecord(event.id);
+  const ratingCount = useAppearances(event.id)?.filter(({ rating }) => rating !== null).length ?? 0;
+  const message =
+    record && isPlayed(event)
+      ? t('schedule.deleteGameMessage', {
+          score: formatScore(record.game),
+          events: t('game.eventCount', { count: record.log.length }),
+          ratings: t('game.ratingCount', { count: ratingCount }),
+        })
+      : t('common.cannotUndo');
+  return (
+    <ConfirmPage
+      title={t('common.deleteNamed', { name: getEventTitle(t, event) })}
+      message={message}
+      confirmLabel={t('common.delete')}
+      isDestructive
+      onConfirm={onConfirm}
+    >
+      {children}
+    </ConfirmPage>
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, RESULT_TONES } from '@/components/Badge';
+import { Row } from '@/components/Row';
+import { formatStartTime, getEventTitle } from '@/i18n/labels';
+import { formatScore, getResult } from '@/lacrosse/game';
+import type { ScheduleEntry } from '@/lacrosse/schedule';
+import { joinDetails } from '@/lib/text';
+
+function getStatusBadge(
+  t: TFunction,
+  { game, cancelled }: ScheduleEntry,
+): ReactElement | undefined {
+  if (cancelled) return <Badge label={t('schedule.cancelled')} tone="warning" />;
+  if (game?.status === 'live')
+    return <Badge label={`${t('game.live')} ${formatScore(game)}`} tone="warning" />;
+  if (game?.status !== 'final') return undefined;
+  const result = getResult(game);
+  return (
+    <Badge
+      label={`${t(`results.${result}.short`)} ${formatScore(game)}`}
+      tone={RESULT_TONES[result]}
+    />
+  );
+}
+
+export function EventRow({ event }: { event: ScheduleEntry }): ReactElement {
+  const { t } = useTranslation();
+  const isGame = event.type === 'game';
+  return (
+    <Row
+      icon={isGame ? 'trophy-outline' : 'barbell-outline'}
+      title={getEventTitle(t, event)}
+      subtitle={joinDetails(
+        formatStartTime(t, event.startAt),
+        event.location,
+        isGame && event.scrimmage && t('schedule.scrimmage'),
+      )}
+      trailing={getStatusBadge(t, event)}
+      onPress={() => router.navigate(isGame ? `/game/${event.id}` : `/event/${event.id}`)}
+      testID="event-row"
+    />
+  );
+}

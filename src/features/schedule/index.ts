@@ -1,0 +1,3 @@
+export { AttendanceScreen } from './AttendanceScreen';
+export { EventFormScreen } from './EventFormScreen';
+export { ScheduleScreen } from './ScheduleScreen';

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { FormatField } from '@/components/FormatField';
+import { Screen } from '@/components/Screen';
+import { useDiscardGuard } from '@/components/sheet';
+
+import { TeamFields } from './TeamFields';
+import { useTeamForm } from './use-team-form';
+
+export function NewTeamScreen(): ReactElement {
+  const { t } = useTranslation();
+  const form = useTeamForm();
+  const { discardPrompt, leaveScreen } = useDiscardGuard(form.isEdited);
+  return (
+    <Screen
+      title={t('team.add')}
+      body="form"
+      dock={
+        <Button
+          label={t('team.create')}
+          onPress={() => form.submitForm(leaveScreen)}
+          testID="setup-done"
+        />
+      }
+    >
+      <TeamFields form={form} />
+      <FormatField variant={form.draft} onChange={(format) => form.updateDraft({ format })} />
+      {discardPrompt}
+    </Screen>
+  );
+}

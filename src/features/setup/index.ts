@@ -1,0 +1,2 @@
+export { NewTeamScreen } from './NewTeamScreen';
+export { SetupScreen } from './SetupScreen';

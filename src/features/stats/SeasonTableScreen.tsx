@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BoxScoreTables } from '@/components/BoxScoreTables';
+import { Screen } from '@/components/Screen';
+import { useSeasonStats } from '@/hooks/use-stats';
+import { useActiveTeam } from '@/hooks/use-teams';
+
+import { SeasonPicker } from './SeasonPicker';
+
+export function SeasonTableScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { team, players } = useActiveTeam();
+  const stats = useSeasonStats();
+  return (
+    <Screen title={t('stats.playerStats')} actions={<SeasonPicker />}>
+      {stats && (
+        <BoxScoreTables
+          boxScore={stats.boxScore}
+          players={players.filter(({ id }) => stats.gameCountByPlayer[id])}
+          mode={team.mode}
+          gameCountByPlayer={stats.gameCountByPlayer}
+        />
+      )}
+    </Screen>
+  );
+}

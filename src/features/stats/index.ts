@@ -1,0 +1,3 @@
+export { PlayerSeasonCards } from './PlayerSeasonCards';
+export { SeasonTableScreen } from './SeasonTableScreen';
+export { StatsScreen } from './StatsScreen';

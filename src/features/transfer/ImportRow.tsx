@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { Row, type RowProps } from '@/components/Row';
+import { joinDetails } from '@/lib/text';
+
+interface ImportRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading'> {
+  index: number;
+  /** What the coach should check. */
+  warning: string;
+  isSelected: boolean;
+  disabled?: boolean;
+  onToggle: (index: number) => void;
+  onEdit: (index: number) => void;
+}
+
+export function ImportRow({
+  index,
+  warning,
+  isSelected,
+  disabled,
+  onToggle,
+  onEdit,
+  ...props
+}: ImportRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row
+      {...props}
+      role="checkbox"
+      isChecked={isSelected}
+      color={isSelected ? 'ink' : 'inkMuted'}
+      disabled={disabled}
+      onPress={() => onToggle(index)}
+      testID="import-row"
+      action={
+        <IconButton
+          icon="create-outline"
+          variant="plain"
+          label={joinDetails(t('common.edit'), props.title)}
+          disabled={disabled}
+          onPress={() => onEdit(index)}
+          testID="import-edit"
+        />
+      }
+    >
+      {warning ? (
+        <AppText variant="label" color="warning">
+          {warning}
+        </AppText>
+      ) : null}
+    </Row>
+  );
+}

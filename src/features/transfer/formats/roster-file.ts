@@ -1,0 +1,82 @@
+import { maxBy, sortBy } from 'es-toolkit/array';
+import { parse } from 'papaparse';
+
+import { MAX_IMPORT_BYTES } from '@/constants/limits';
+import {
+  createRosterTable,
+  findHeader,
+  HEADER_SEARCH_ROWS,
+  type RosterTable,
+} from '@/lacrosse/roster-import';
+import { RuleViolationError } from '@/lacrosse/rule-violation';
+
+import { assertFileSize } from '../file-size';
+import { decodeText } from './decode-text';
+import { readSpreadsheet } from './spreadsheet';
+
+const DELIMITERS = ['\t', ';', '|', ','];
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** Legacy .xls files and password-protected .xlsx files. */
+const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+/** Binary content, or the start of a PDF, HTML, JSON, RTF, iCalendar or vCard document. */
+const OTHER_FORMAT_PATTERN = /[\0-\x08]|^\s*(%PDF|<[!?a-z]|\{|\[\s*[{"[]|BEGIN:V)/i;
+
+function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
+  return signature.every((byte, index) => bytes[index] === byte);
+}
+
+function splitRows(text: string, delimiter: string): string[][] {
+  const { data, errors } = parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    skipEmptyLines: 'greedy',
+  });
+  // Every row after an unclosed quote would otherwise disappear into one cell.
+  const unclosedQuote = errors.find(({ code }) => code === 'MissingQuotes');
+  if (unclosedQuote)
+    throw new RuleViolationError('unclosedQuote', {
+      value: text.slice(0, unclosedQuote.index).split('\n').length,
+    });
+  return data;
+}
+
+/** Prefers the delimiter that yields the best header, since title rows mislead a statistical guess. */
+function chooseDelimiter(lines: string[]): string | null {
+  const sample = lines.slice(0, HEADER_SEARCH_ROWS).join('\n');
+  const candidates = DELIMITERS.map((delimiter) => {
+    const rows = parse<string[]>(sample, { delimiter, newline: '\n' }).data;
+    return {
+      delimiter,
+      rows,
+      score: findHeader(rows)?.fieldCount ?? 0,
+      splitCount: rows.filter((row) => row.length > 1).length,
+    };
+  });
+  const [best] = sortBy(candidates, [({ score }) => -score, ({ splitCount }) => -splitCount]);
+  if (best.score > 0) return best.delimiter;
+  // Without a header, a comma followed by a space is punctuation in a typed list.
+  const isTable =
+    best.splitCount > best.rows.length / 2 &&
+    !(best.delimiter === ',' && /, /.test(sample) && !sample.includes('"'));
+  return isTable ? best.delimiter : null;
+}
+
+export function readRosterText(rawText: string): RosterTable {
+  assertFileSize(rawText.length, MAX_IMPORT_BYTES);
+  const text = rawText.replace(/\r\n?/g, '\n');
+  if (text.trim() === '') throw new RuleViolationError('fileEmpty');
+  if (OTHER_FORMAT_PATTERN.test(text)) throw new RuleViolationError('notRoster');
+  const lines = text.split('\n').filter((line) => /[^\s,;|"]/.test(line));
+  const delimiter = chooseDelimiter(lines);
+  return createRosterTable(
+    delimiter === null ? lines.map((line) => [line]) : splitRows(text, delimiter),
+  );
+}
+
+export async function readRosterFile(bytes: Uint8Array): Promise<RosterTable> {
+  if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE))
+    throw new RuleViolationError('legacySpreadsheet');
+  if (!hasSignature(bytes, ZIP_SIGNATURE)) return readRosterText(decodeText(bytes));
+  const sheets = (await readSpreadsheet(bytes)).filter((rows) => rows.length > 0);
+  return createRosterTable(maxBy(sheets, (rows) => findHeader(rows)?.fieldCount ?? 0) ?? []);
+}

@@ -1,0 +1,4 @@
+export { BackupSection } from './backup/BackupSection';
+export { CalendarImportScreen } from './calendar/CalendarImportScreen';
+export { ExportSection } from './ExportSection';
+export { RosterImportScreen } from './roster/RosterImportScreen';
