@@ -1,3 +1,4 @@
+import { enableScreens } from 'react-native-screens';
 import { i18n } from '@/i18n';
 import type { ProductId, PurchaseResult, Services } from '@/services';
 
@@ -9,6 +10,9 @@ import { browserFiles, browserSharing, createBrowserPhotos } from './files';
 import { browserPrinting } from './printing';
 
 const parameters = new URLSearchParams(window.location.search);
+
+// Hides inactive tabs, as on a phone. Otherwise they stay in the tab order.
+enableScreens();
 
 i18n.on('languageChanged', (language) => {
   document.documentElement.lang = language;

@@ -1,7 +1,9 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { MAX_CONTENT_WIDTH } from '@/constants/layout';
 import { getStatLabel } from '@/i18n/labels';
 import type { Mode } from '@/lacrosse/formats';
 import {
@@ -19,6 +21,8 @@ import { joinDetails } from '@/lib/text';
 
 import { AppText } from './AppText';
 import { StatTable } from './StatTable';
+
+const MAX_COLUMNS_ON_PHONE = 5;
 
 interface BoxScoreTablesProps {
   boxScore: BoxScore;
@@ -41,6 +45,7 @@ export function BoxScoreTables({
   gameCountByPlayer,
 }: BoxScoreTablesProps): ReactElement {
   const { t } = useTranslation();
+  const isPhone = useWindowDimensions().width < MAX_CONTENT_WIDTH;
   const playerEntries = sortBy(
     players.map((player) => ({
       key: player.id,
@@ -104,6 +109,11 @@ export function BoxScoreTables({
 
   return (
     <>
+      {tables.some(({ columns }) => columns.length > MAX_COLUMNS_ON_PHONE) && isPhone && (
+        <AppText variant="detail" color="inkMuted">
+          {t('game.swipeTable')}
+        </AppText>
+      )}
       {tables.map((table, index) => (
         <StatTable key={index} {...table} />
       ))}

@@ -64,7 +64,11 @@ export function Screen({
           {body === 'scroll' && <ScrollView {...scrollProps} />}
           {isForm && <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollProps} />}
           {isForm ? (
-            <KeyboardStickyView offset={keyboardOffset} style={styles.noticeLayer}>
+            <KeyboardStickyView
+              offset={keyboardOffset}
+              pointerEvents="box-none"
+              style={StyleSheet.absoluteFill}
+            >
               <ScreenNotices />
             </KeyboardStickyView>
           ) : (
@@ -85,7 +89,7 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.surface },
     scrollContent: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.lg },
-    noticeLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+
     dock: {
       flexDirection: 'row',
       gap: SPACE.sm,

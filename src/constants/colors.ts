@@ -52,7 +52,6 @@ export const FIXED_COLORS = {
   fieldLine: 'rgba(255, 255, 255, 0.85)',
   fieldTint: 'rgba(255, 255, 255, 0.45)',
   fieldShade: 'rgba(6, 32, 17, 0.72)',
-  slotShade: 'rgba(6, 32, 17, 0.35)',
   jerseyEdge: '#64748b',
   goal: '#fb923c',
   cone: '#f97316',

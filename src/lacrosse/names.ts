@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { countCodePoints, estimateTextWidth, normalizeText, truncateToWidth } from '@/lib/text';
+import { countCodePoints, normalizeText, truncateToWidth } from '@/lib/text';
 
 import { assertNoViolation, RuleViolationError, type RuleCode } from './rule-violation';
 
@@ -23,7 +23,8 @@ export function parseOptionalText(text: string, maxLength: number): string {
   return normalized;
 }
 
-/** Returns the full name if it fits `maxWidth` em, and its first word otherwise. */
-export function shortenName(name: string, maxWidth: number): string {
-  return estimateTextWidth(name) <= maxWidth ? name : truncateToWidth(name.split(' ')[0], maxWidth);
+/** Returns the first word of `name`, or all of it if that word is only an initial or a syllable. */
+export function shortenName(name: string, maxWidthEm: number): string {
+  const [firstWord] = name.split(' ');
+  return truncateToWidth(/^.\.?$/u.test(firstWord) ? name : firstWord, maxWidthEm);
 }

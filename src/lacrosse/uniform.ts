@@ -23,7 +23,7 @@ export interface Uniform {
   numberColor: string;
 }
 
-const { white, black, navy, sky, teal, gold, orange, red, maroon, purple, blue } = JERSEY_COLORS;
+const { white, black, navy, sky, teal, gold, orange, red, maroon, purple } = JERSEY_COLORS;
 
 export const UNIFORM_PRESETS: (Uniform & { presetKey: PresetKey })[] = [
   { presetKey: 'harbor', pattern: 'solid', primary: white, secondary: navy, numberColor: navy },
@@ -39,7 +39,7 @@ export const UNIFORM_PRESETS: (Uniform & { presetKey: PresetKey })[] = [
   { presetKey: 'tidewater', pattern: 'hoops', primary: teal, secondary: navy, numberColor: white },
   { presetKey: 'capital', pattern: 'sash', primary: purple, secondary: gold, numberColor: white },
   { presetKey: 'ember', pattern: 'halves', primary: orange, secondary: black, numberColor: white },
-  { presetKey: 'glacier', pattern: 'sash', primary: sky, secondary: white, numberColor: blue },
+  { presetKey: 'glacier', pattern: 'sash', primary: sky, secondary: white, numberColor: navy },
 ];
 
 export const DEFAULT_UNIFORM: Uniform = UNIFORM_PRESETS[0];

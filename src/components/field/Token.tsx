@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderStyle: 'dashed',
     borderColor: FIXED_COLORS.white,
-    backgroundColor: FIXED_COLORS.slotShade,
+    backgroundColor: FIXED_COLORS.apron,
   },
   warning: {
     position: 'absolute',

@@ -55,6 +55,7 @@ export const gameStrings = {
     undone: 'Undone: {{name}}',
     deletionUndone: 'The entry is back',
     boxScore: 'Box score',
+    swipeTable: 'Swipe the table sideways for more.',
     teamRow: 'Team',
     total: 'Total',
     noStats: 'Nothing recorded yet.',

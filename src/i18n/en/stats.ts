@@ -1,7 +1,7 @@
 export const statsStrings = {
   stats: {
     emptyTitle: 'No results yet',
-    emptyMessage: 'Your season appears here after the first game.',
+    emptyMessage: 'Stats appear after your first game.',
     scheduleGame: 'Schedule a game',
     record: 'Record',
     winRate: 'Win rate',

@@ -14,7 +14,7 @@ export const teamStrings = {
     playerCount_one: '{{count}} player',
     playerCount_other: '{{count}} players',
     emptyTitle: 'No players yet',
-    emptyMessage: 'Add them one by one, or bring in your club’s list.',
+    emptyMessage: 'Add them one by one, or import a list.',
   },
   player: {
     title: 'Player',

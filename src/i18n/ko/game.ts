@@ -54,6 +54,7 @@ export const gameStrings: Translation<typeof english.gameStrings> = {
     undone: '되돌림: {{name}}',
     deletionUndone: '기록을 되살렸습니다',
     boxScore: '박스 스코어',
+    swipeTable: '표를 옆으로 밀면 더 볼 수 있습니다.',
     teamRow: '팀',
     total: '합계',
     noStats: '아직 기록이 없습니다.',

@@ -178,7 +178,7 @@ function PlanWarnings({ rows, slotCount }: { rows: PlanRow[]; slotCount: number 
   const { t } = useTranslation();
   const filledCells = rows.flatMap(({ cells }) => cells).filter(({ role }) => role);
   const shortRoles = ROLES.filter((role) =>
-    filledCells.some((cell) => cell.isOutOfPosition && cell.role === role),
+    filledCells.some((cell) => cell.isOutOfPosition && !cell.isPinned && cell.role === role),
   );
   return (
     <>
