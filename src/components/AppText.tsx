@@ -1,9 +1,10 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
-import { useColors } from '@/hooks/use-theme';
+import { createThemedStyles } from '@/hooks/use-theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,7 +22,7 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -30,13 +31,17 @@ export function AppText({
         styles[variant],
         isTabular && styles.tabular,
         isCentered && styles.centered,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
       {...props}
     />
   );
 }
+
+const useColorStyles = createThemedStyles((colors) =>
+  StyleSheet.create(mapValues(colors, (color) => ({ color }))),
+);
 
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,

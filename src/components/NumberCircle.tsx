@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
-import { RADIUS } from '@/constants/layout';
+import { TEXT_VARIANTS } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/use-theme';
-
-import { AppText } from './AppText';
 
 interface NumberCircleProps {
   value: number | string;
@@ -12,32 +10,32 @@ interface NumberCircleProps {
   isEmphasized?: boolean;
 }
 
+/** A single text node, because a picker mounts dozens at once. */
 export function NumberCircle({ value, isLarge, isEmphasized }: NumberCircleProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.circle, isLarge && styles.large, isEmphasized && styles.emphasized]}>
-      <AppText
-        variant={isLarge ? 'title' : 'strong'}
-        color={isEmphasized ? 'onInk' : 'ink'}
-        maxFontSizeMultiplier={1.3}
-      >
-        {value}
-      </AppText>
-    </View>
+    <Text
+      allowFontScaling={false}
+      style={[styles.circle, isLarge && styles.large, isEmphasized && styles.emphasized]}
+    >
+      {value}
+    </Text>
   );
 }
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     circle: {
+      ...TEXT_VARIANTS.strong,
       width: 36,
-      height: 36,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: RADIUS.pill,
+      lineHeight: 36,
+      borderRadius: 18,
+      overflow: 'hidden',
+      textAlign: 'center',
+      color: colors.ink,
       backgroundColor: colors.fill,
     },
-    large: { width: 52, height: 52 },
-    emphasized: { backgroundColor: colors.ink },
+    large: { ...TEXT_VARIANTS.title, width: 52, lineHeight: 52, borderRadius: 26 },
+    emphasized: { color: colors.onInk, backgroundColor: colors.ink },
   }),
 );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { shortenName } from '@/lacrosse/names';
 import { formatPlayer, type PlayerDraft } from '@/lacrosse/roster';
@@ -11,6 +12,42 @@ import { NumberCircle } from './NumberCircle';
 import { Touchable } from './Touchable';
 
 const NAME_WIDTH_EM = 5.4;
+
+interface PlayerCellProps {
+  player: PlayerDraft;
+  detail?: string;
+  isEmphasized: boolean;
+  disabled: boolean;
+  onPick: (player: PlayerDraft) => void;
+}
+
+function PlayerCell({
+  player,
+  detail,
+  isEmphasized,
+  disabled,
+  onPick,
+}: PlayerCellProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={joinDetails(formatPlayer(player), detail)}
+      disabled={disabled}
+      onPress={() => onPick(player)}
+      testID={`pick-${player.number}`}
+      style={styles.cell}
+    >
+      <NumberCircle value={player.number} isLarge isEmphasized={isEmphasized} />
+      <AppText variant="caption" numberOfLines={1}>
+        {shortenName(player.name, NAME_WIDTH_EM)}
+      </AppText>
+      {detail ? (
+        <AppText variant="caption" color="inkMuted" numberOfLines={1}>
+          {detail}
+        </AppText>
+      ) : null}
+    </Touchable>
+  );
+}
 
 interface PlayerGridProps {
   players: PlayerDraft[];
@@ -31,34 +68,21 @@ export function PlayerGrid({
   hiddenIds,
   getDetail,
 }: PlayerGridProps): ReactElement {
+  const handlePick = useLatestCallback(onPick);
   return (
     <View style={layout.grid}>
       {players.map((player) =>
         hiddenIds?.includes(player.id) ? (
           <View key={player.id} style={styles.cell} />
         ) : (
-          <Touchable
+          <PlayerCell
             key={player.id}
-            aria-label={joinDetails(formatPlayer(player), getDetail?.(player))}
+            player={player}
+            detail={getDetail?.(player)}
+            isEmphasized={emphasizedIds.includes(player.id)}
             disabled={player.id === disabledId}
-            onPress={() => onPick(player)}
-            testID={`pick-${player.number}`}
-            style={styles.cell}
-          >
-            <NumberCircle
-              value={player.number}
-              isLarge
-              isEmphasized={emphasizedIds.includes(player.id)}
-            />
-            <AppText variant="caption" numberOfLines={1}>
-              {shortenName(player.name, NAME_WIDTH_EM)}
-            </AppText>
-            {getDetail && (
-              <AppText variant="caption" color="inkMuted" numberOfLines={1}>
-                {getDetail(player)}
-              </AppText>
-            )}
-          </Touchable>
+            onPick={handlePick}
+          />
         ),
       )}
     </View>

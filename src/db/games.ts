@@ -58,17 +58,19 @@ export async function setStartingLineup(
   await session.update(games).set({ lineupId }).where(eq(games.id, gameId));
 }
 
+export async function saveClock(session: Session, gameId: string, clock: Clock): Promise<void> {
+  await assertModeUnlocked(session, gameId);
+  await session.update(games).set(clock).where(eq(games.id, gameId));
+}
+
 export async function updateClock(
   session: Session,
   gameId: string,
   command: ClockCommand,
   { now }: WriteContext,
-): Promise<Clock> {
-  await assertModeUnlocked(session, gameId);
+): Promise<void> {
   const { game } = await readGameRow(session, gameId);
-  const clock = applyClockCommand(game, command, now.getTime());
-  await session.update(games).set(clock).where(eq(games.id, gameId));
-  return clock;
+  await saveClock(session, gameId, applyClockCommand(game, command, now.getTime()));
 }
 
 export async function endGame(

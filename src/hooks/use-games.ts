@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import useLatestCallback from 'use-latest-callback';
 
 import { listAppearances, saveGameReview, type GameReview } from '@/db/appearances';
 import {
@@ -10,12 +11,20 @@ import {
 import {
   endGame,
   enterFinalScore,
+  saveClock,
   setStartingLineup,
   startGame,
   startUnscheduledGame,
   updateClock,
 } from '@/db/games';
-import type { Appearance, Clock, ClockCommand, Score } from '@/lacrosse/game';
+import {
+  applyClockCommand,
+  type Appearance,
+  type Clock,
+  type ClockCommand,
+  type Game,
+  type Score,
+} from '@/lacrosse/game';
 
 import { useDatabaseQuery } from './use-database';
 import { useTeam } from './use-teams';
@@ -66,20 +75,16 @@ export function useSetStartingLineup(gameId: string): Write<string | null> {
   return useWrite(['games'], (session, lineupId) => setStartingLineup(session, gameId, lineupId));
 }
 
-export function useUpdateClock(gameId: string): Write<ClockCommand> {
-  const patchRecord = usePatchGameRecord(gameId);
-  const write = useWrite<ClockCommand, Clock>(
-    [],
-    (session, command, context) => updateClock(session, gameId, command, context),
-    'autosave',
-  );
-  return (command, callbacks) =>
-    write(command, {
-      onSuccess: (clock) => {
-        patchRecord((record) => ({ ...record, game: { ...record.game, ...clock } }));
-        callbacks?.onSuccess?.();
-      },
-    });
+/** Updates the cache first, so that an event tapped right afterwards gets the new period and time. */
+export function useUpdateClock(game: Game): (command: ClockCommand) => void {
+  const { id } = game;
+  const patchRecord = usePatchGameRecord(id);
+  const write = useWrite<Clock>([], (session, clock) => saveClock(session, id, clock), 'autosave');
+  return useLatestCallback((command: ClockCommand) => {
+    const clock = applyClockCommand(game, command, Date.now());
+    patchRecord((record) => ({ ...record, game: { ...record.game, ...clock } }));
+    write(clock);
+  });
 }
 
 /** Applies several commands in one transaction, and refreshes the plan and minutes they affect. */

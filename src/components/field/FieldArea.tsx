@@ -9,7 +9,7 @@ import type { Size } from '@/lib/geometry';
 export function FieldArea({ children }: { children: (size: Size) => ReactNode }): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   return (
-    <View onLayout={handleLayout} style={styles.area}>
+    <View onLayout={handleLayout} testID="field-area" style={styles.area}>
       <View style={StyleSheet.absoluteFill}>{size && children(size)}</View>
     </View>
   );

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
 import { TOUCH_TARGET } from '@/constants/layout';
 import { useTapGesture } from '@/hooks/use-gestures';
@@ -37,6 +38,40 @@ export function findNearestSlot(
   ];
 }
 
+interface SlotTokenProps extends Omit<ComponentProps<typeof Token>, 'fieldLength' | 'role'> {
+  projection: Projection;
+  slot: Slot;
+  isLifted: boolean;
+  onPress: (slot: Slot) => void;
+}
+
+const SlotToken = memo(function SlotToken({
+  projection,
+  slot,
+  isLifted,
+  onPress,
+  ...token
+}: SlotTokenProps): ReactElement {
+  const { t } = useTranslation();
+  const { player } = token;
+  return (
+    <Touchable
+      aria-label={joinDetails(
+        t(`roles.${slot.role}`),
+        player ? formatPlayer(player) : t('lineup.emptySlot'),
+        token.caption,
+        token.isOutOfPosition && t('lineup.outOfPosition'),
+        token.isSelected && t('common.selected'),
+      )}
+      onPress={() => onPress(slot)}
+      testID={player ? `placed-${player.number}` : 'empty-slot'}
+      style={[getTokenFrame(projection, slot), isLifted && styles.lifted]}
+    >
+      <Token fieldLength={projection.bounds.height} role={slot.role} {...token} />
+    </Touchable>
+  );
+});
+
 interface SlotFieldProps {
   projection: Projection;
   formation: Variant & { slots: Slot[] };
@@ -67,7 +102,7 @@ export function SlotField({
   getCaption,
   hasMarkingIDs,
 }: SlotFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const handlePress = useLatestCallback(onPressSlot);
   const turfTap = useTapGesture((pixel) => {
     const slot = findNearestSlot(projection, formation.slots, pixel);
     if (slot) onPressSlot(slot);
@@ -81,32 +116,19 @@ export function SlotField({
       </GestureDetector>
       {formation.slots.map((slot) => {
         const player = findById(players, assignments[slot.key]);
-        const isMisplaced = player && isOutOfPosition(player, slot.role, formation);
-        const caption = player && getCaption?.(player);
         return (
-          <Touchable
+          <SlotToken
             key={slot.key}
-            aria-label={joinDetails(
-              t(`roles.${slot.role}`),
-              player ? formatPlayer(player) : t('lineup.emptySlot'),
-              caption,
-              isMisplaced && t('lineup.outOfPosition'),
-              slot.key === selectedKey && t('common.selected'),
-            )}
-            onPress={() => onPressSlot(slot)}
-            testID={player ? `placed-${player.number}` : 'empty-slot'}
-            style={[getTokenFrame(projection, slot), slot.key === liftedKey && styles.lifted]}
-          >
-            <Token
-              fieldLength={projection.bounds.height}
-              uniform={uniform}
-              role={slot.role}
-              player={player}
-              caption={caption}
-              isSelected={slot.key === selectedKey}
-              isOutOfPosition={isMisplaced}
-            />
-          </Touchable>
+            projection={projection}
+            slot={slot}
+            player={player}
+            uniform={uniform}
+            caption={player && getCaption?.(player)}
+            isSelected={slot.key === selectedKey}
+            isLifted={slot.key === liftedKey}
+            isOutOfPosition={player && isOutOfPosition(player, slot.role, formation)}
+            onPress={handlePress}
+          />
         );
       })}
     </Field>

@@ -91,3 +91,8 @@ export async function failNextCommit(page) {
     window.failNextStatement = 'commit';
   });
 }
+
+/** Fixes `Date.now()` at `offsetSeconds` from a constant instant. Timers keep running. */
+export function setDeviceTime(page, offsetSeconds) {
+  return page.clock.setFixedTime(Date.UTC(2027, 2, 13, 15, 0, offsetSeconds));
+}

@@ -11,13 +11,17 @@ import { joinDetails } from '@/lib/text';
 import { ChipStrip } from './ChipStrip';
 import type { Recorder } from './use-recorder';
 
+interface GoalieStripProps {
+  record: GameRecord;
+  onChangeGoalie: () => void;
+  onShortcut: Recorder['recordShortcut'];
+}
+
 export function GoalieStrip({
   record: { game, log },
-  recorder,
-}: {
-  record: GameRecord;
-  recorder: Recorder;
-}): ReactElement {
+  onChangeGoalie,
+  onShortcut,
+}: GoalieStripProps): ReactElement {
   const { t } = useTranslation();
   const goalie = findById(useAllPlayers(), findGoalieId(game, log));
   const saveCount = log.filter(
@@ -34,20 +38,20 @@ export function GoalieStrip({
             icon="shield-outline"
             label={goalieLabel}
             aria-label={joinDetails(t('kinds.goalie'), goalieLabel)}
-            onPress={() => recorder.startEvent('goalie')}
+            onPress={onChangeGoalie}
             testID="goalie-change"
           />
           <Chip
             icon="add"
             label={t('kinds.save')}
-            onPress={() => recorder.recordShortcut('save')}
+            onPress={() => onShortcut('save')}
             testID="quick-save"
           />
         </>
       )}
       <Chip
         label={t('game.theirPenalty')}
-        onPress={() => recorder.recordShortcut('opppenalty')}
+        onPress={() => onShortcut('opppenalty')}
         testID="record-opppenalty"
       />
     </ChipStrip>

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Chip } from '@/components/Chip';
 import { Screen } from '@/components/Screen';
@@ -31,7 +32,6 @@ import { GoalieStrip } from './GoalieStrip';
 import { LiveMenuPage } from './LiveMenuPage';
 import { PenaltyPanel } from './PenaltyPanel';
 import { Scoreboard } from './Scoreboard';
-import { useClockRewindGuard } from './use-clock-rewind-guard';
 import { useRecorder, type PendingPick } from './use-recorder';
 
 interface LiveScreenProps {
@@ -52,14 +52,15 @@ export function LiveScreen({ record, substitutionControls }: LiveScreenProps): R
   const isReadOnly = useIsModeLocked(game) || game.status !== 'live';
   const [page, setPage] = useState<Page | null>(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useClockRewindGuard(game);
+  const startEvent = useLatestCallback(recorder.startEvent);
+  const recordShortcut = useLatestCallback(recorder.recordShortcut);
 
   function openRatings(): void {
     setPage(null);
     router.replace(`/game/${game.id}/ratings`);
   }
 
-  const buttonProps = { mode: game.mode, disabled: isReadOnly, onPress: recorder.startEvent };
+  const buttonProps = { mode: game.mode, disabled: isReadOnly, onPress: startEvent };
   return (
     <Screen
       body="fixed"
@@ -88,14 +89,18 @@ export function LiveScreen({ record, substitutionControls }: LiveScreenProps): R
       <Scoreboard
         game={game}
         disabled={isReadOnly}
-        onOpponentGoal={() => recorder.recordShortcut('oppgoal')}
+        onOpponentGoal={() => recordShortcut('oppgoal')}
         onEditClock={() => setPage('clock')}
       />
       {isReadOnly ? (
         <ModeLockNotice game={game} />
       ) : (
         <>
-          <GoalieStrip record={record} recorder={recorder} />
+          <GoalieStrip
+            record={record}
+            onChangeGoalie={() => startEvent('goalie')}
+            onShortcut={recordShortcut}
+          />
           <PenaltyPanel record={record} onChange={recorder.updateEvent} />
         </>
       )}

@@ -13,12 +13,19 @@ import { useUpdateClock } from '@/hooks/use-games';
 import { showToast } from '@/hooks/use-notices';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { getPeriodLabel } from '@/i18n/labels';
-import { getRemainingMs, type Clock, type Game } from '@/lacrosse/game';
+import { getRemainingMs, type Clock, type ClockCommand, type Game } from '@/lacrosse/game';
 import { formatDuration } from '@/lib/dates';
 
 /** The only part of the scoreboard that renders while the clock runs. */
-function ClockText({ clock }: { clock: Clock }): ReactElement {
-  const remainingMs = getRemainingMs(clock.timing, useGameClock(clock));
+function ClockText({
+  clock,
+  onCommand,
+}: {
+  clock: Clock;
+  onCommand: (command: ClockCommand) => void;
+}): ReactElement {
+  const stamp = useGameClock(clock, (clockMs) => onCommand({ type: 'setElapsed', clockMs }));
+  const remainingMs = getRemainingMs(clock.timing, stamp);
   const hasExpired = remainingMs === 0;
   useAlertOnRise(hasExpired ? 1 : 0);
   return (
@@ -70,7 +77,7 @@ export function Scoreboard({
 }: ScoreboardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const updateClock = useUpdateClock(game.id);
+  const updateClock = useUpdateClock(game);
   const { period, timing } = game;
   const isRunning = game.runningSince !== null;
 
@@ -79,13 +86,8 @@ export function Scoreboard({
       label: t('common.undo'),
       onPress: () => updateClock({ type: 'setPeriod', period }),
     };
-    updateClock(
-      { type: 'setPeriod', period: period + 1 },
-      {
-        onSuccess: () =>
-          showToast(t('game.periodEnded', { period: getPeriodLabel(t, timing, period) }), undo),
-      },
-    );
+    updateClock({ type: 'setPeriod', period: period + 1 });
+    showToast(t('game.periodEnded', { period: getPeriodLabel(t, timing, period) }), undo);
   }
 
   return (
@@ -108,7 +110,7 @@ export function Scoreboard({
         testID="clock-edit"
         style={styles.clock}
       >
-        <ClockText clock={game} />
+        <ClockText clock={game} onCommand={updateClock} />
         <AppText variant="label" color="inkMuted" maxFontSizeMultiplier={1.2} testID="period">
           {getPeriodLabel(t, timing, period)}
         </AppText>

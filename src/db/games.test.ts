@@ -1,0 +1,219 @@
+import { range, sumBy } from 'es-toolkit/math';
+import fc from 'fast-check';
+
+import {
+  buildBoxScore,
+  buildLastBatchRemoval,
+  countScore,
+  countScoreByPeriod,
+  createFullAttendance,
+  EVENT_KINDS,
+  pushUndoEntry,
+  tallyLog,
+} from '@/lacrosse/game';
+import { changeEventKind, listAssistableGoals } from '@/lacrosse/game/event-drafts';
+import { listAssignedIds } from '@/lacrosse/lineup';
+import { MINUTE_MS } from '@/lib/dates';
+import { buildEvent, buildGame, matchViolation } from '@test/support/builders';
+import {
+  addGame,
+  addResult,
+  buildContext,
+  fillLineup,
+  openTestDatabase,
+  saveEvents,
+} from '@test/support/database';
+
+import { saveGameReview } from './appearances';
+import { saveAttendance } from './attendance';
+import { deleteEvent } from './events';
+import { findLiveGame, readGameRecord } from './game-records';
+import { endGame, startGame, startUnscheduledGame, updateClock } from './games';
+import { readLog, writeLogChange } from './match-events';
+import { readSeasonStats } from './stats';
+import { setTeamMode, updateTeam } from './teams';
+
+async function openLiveGame() {
+  const { run } = await openTestDatabase();
+  await fillLineup(run);
+  await addGame(run, 'game');
+  await run(startGame, 'team', 'game');
+  return run;
+}
+
+const GOAL = buildEvent('goal', 'goal', 'p7');
+const ASSIST = buildEvent('assist', 'assist', 'p9', { goalId: 'goal', batchId: 'goal' });
+
+test('saving one goal three times stores it once', async () => {
+  const run = await openLiveGame();
+  await Promise.all(range(3).map(() => saveEvents(run, 'game', GOAL)));
+  expect(await run(findLiveGame)).toMatchObject({ ourScore: 1 });
+});
+
+test('deleting a goal deletes its assist', async () => {
+  const run = await openLiveGame();
+  await saveEvents(run, 'game', GOAL, ASSIST);
+  await run(writeLogChange, 'game', () => ({ saved: [], removedIds: ['goal'] }));
+  expect(await run(readLog, 'game')).toEqual([]);
+});
+
+test.each([
+  ['the scorer cannot become the assisting player', { ...GOAL, playerId: 'p9' }, 'assistByScorer'],
+  [
+    'a goal cannot have a second assist',
+    { ...ASSIST, id: 'second', playerId: 'p2' },
+    'assistWithoutGoal',
+  ],
+  ['an assist must name a player', { ...ASSIST, playerId: null }, 'assistWithoutPlayer'],
+])('%s', async (_description, event, expectedCode) => {
+  const run = await openLiveGame();
+  await saveEvents(run, 'game', GOAL, ASSIST);
+  await expect(saveEvents(run, 'game', event)).rejects.toEqual(matchViolation(expectedCode));
+});
+
+test('only one game can be live', async () => {
+  const run = await openLiveGame();
+  await expect(run(startUnscheduledGame, 'team', buildContext())).rejects.toEqual(
+    matchViolation('liveGameExists'),
+  );
+});
+
+test.each([
+  ['the log', (run) => saveEvents(run, 'game', GOAL)],
+  ['the clock', (run) => run(updateClock, 'game', { type: 'start' }, buildContext())],
+  ['the ratings', (run) => run(saveGameReview, 'game', { notes: '', appearances: [] })],
+  [
+    'the attendance',
+    (run) => run(saveAttendance, 'game', createFullAttendance('p1'), buildContext()),
+  ],
+  ['the event', (run) => run(deleteEvent, 'game', 'single')],
+])('the mode lock protects %s', async (_description, attemptWrite) => {
+  const run = await openLiveGame();
+  await run(setTeamMode, 'team', 'women');
+  await expect(attemptWrite(run)).rejects.toEqual(matchViolation('modeLocked'));
+});
+
+test('a started game keeps its format and periods when the team changes them', async () => {
+  const run = await openLiveGame();
+  await run(updateTeam, 'team', { name: 'Herons', format: 'sixes', timing: null }, buildContext());
+  expect((await run(readGameRecord, 'team', 'game')).game).toMatchObject({
+    format: 'full',
+    timing: { periodMs: 12 * MINUTE_MS },
+  });
+});
+
+test('an absent player is neither a starter nor in the squad', async () => {
+  const { run } = await openTestDatabase();
+  await fillLineup(run);
+  await addGame(run, 'game');
+  await run(
+    saveAttendance,
+    'game',
+    { ...createFullAttendance('p1'), absent: true },
+    buildContext(),
+  );
+  const { game } = await run(readGameRecord, 'team', 'game');
+  expect([...listAssignedIds(game.starters), ...game.squad]).not.toContain('p1');
+});
+
+test('a score-only result is stored as goals with no player or time', async () => {
+  const { run } = await openTestDatabase();
+  await addResult(run, 'game', 2, 1);
+  const log = await run(readLog, 'game');
+  expect(log).toMatchObject(
+    ['goal', 'goal', 'oppgoal'].map((kind) => ({
+      kind,
+      playerId: null,
+      period: null,
+      clockMs: null,
+    })),
+  );
+  expect(countScoreByPeriod(log, 1)).toEqual([]);
+});
+
+describe('after any records, edits, deletions and undos', () => {
+  const operation = fc.record({
+    type: fc.constantFrom('record', 'record', 'record', 'edit', 'delete', 'undo'),
+    kind: fc.oneof(fc.constantFrom('goal', 'assist'), fc.constantFrom(...EVENT_KINDS)),
+    playerId: fc.constantFrom(null, 'p1', 'p7', 'p9'),
+    period: fc.integer({ min: 1, max: 5 }),
+    targetIndex: fc.nat(),
+  });
+  const operations = fc.array(operation, { minLength: 10, maxLength: 30 });
+
+  function buildChange(log, { type, kind, playerId, period, targetIndex }, newId) {
+    const target = log[targetIndex % log.length];
+    if (type === 'delete') return { saved: [], removedIds: target ? [target.id] : [] };
+    const base = (type === 'edit' && target) || buildEvent(newId, kind);
+    const goalId = listAssistableGoals(log, base.id).at(-1)?.id ?? null;
+    return {
+      saved: [changeEventKind({ ...base, playerId, period, goalId }, kind, buildGame())],
+      removedIds: [],
+    };
+  }
+
+  /** Returns the remaining undo stack. A change that breaks an assist rule is skipped. */
+  async function applyOperations(run, entries) {
+    let stack = [];
+    for (const [index, entry] of entries.entries()) {
+      if (entry.type === 'undo') {
+        await run(
+          writeLogChange,
+          'game',
+          (log) => stack.pop()?.inverse ?? buildLastBatchRemoval(log),
+        );
+        continue;
+      }
+      const change = buildChange(await run(readLog, 'game'), entry, `e${index}`);
+      try {
+        stack = pushUndoEntry(
+          stack,
+          change,
+          (await run(writeLogChange, 'game', () => change)).inverse,
+        );
+      } catch (error) {
+        expect(error.code).toMatch(/^assist/);
+      }
+    }
+    return stack;
+  }
+
+  function assertForOperations(checkState) {
+    return fc.assert(
+      fc.asyncProperty(operations, async (entries) => {
+        const run = await openLiveGame();
+        await checkState(run, await applyOperations(run, entries));
+      }),
+      { numRuns: 25 },
+    );
+  }
+
+  test('the score, the log and the season totals agree', () =>
+    assertForOperations(async (run) => {
+      await run(endGame, 'game', buildContext());
+      const log = await run(readLog, 'game');
+      const stats = await run(readSeasonStats, { teamId: 'team', seasonId: null });
+      expect(stats.results).toMatchObject([countScore(log)]);
+      expect(stats.boxScore).toEqual(buildBoxScore(tallyLog(log)));
+    }));
+
+  test('the scorebook identities hold, the Team row included', () =>
+    assertForOperations(async (run) => {
+      const { game, log } = await run(readGameRecord, 'team', 'game');
+      const { byPlayer, unattributed, total } = buildBoxScore(tallyLog(log));
+      const lines = [...Object.values(byPlayer), unattributed];
+      expect(sumBy(lines, ({ goals }) => goals)).toBe(game.ourScore);
+      expect(sumBy(countScoreByPeriod(log, 1), ({ ourScore }) => ourScore)).toBe(game.ourScore);
+      expect(sumBy(lines, ({ goalsAllowed }) => goalsAllowed)).toBe(game.theirScore);
+      expect(total.assists).toBeLessThanOrEqual(total.goals);
+      expect(
+        lines.filter(({ goals, shotsOnGoal, shots }) => goals > shotsOnGoal || shotsOnGoal > shots),
+      ).toEqual([]);
+    }));
+
+  test('undoing everything empties the log', () =>
+    assertForOperations(async (run, stack) => {
+      for (const { inverse } of stack.reverse()) await run(writeLogChange, 'game', () => inverse);
+      expect(await run(readLog, 'game')).toEqual([]);
+    }));
+});

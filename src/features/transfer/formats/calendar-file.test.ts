@@ -1,0 +1,174 @@
+import fc from 'fast-check';
+
+import { i18n } from '@/i18n';
+import { buildCalendarPreview } from '@/lacrosse/calendar-import';
+import { RuleViolationError } from '@/lacrosse/rule-violation';
+import { createEventDetails } from '@/lacrosse/schedule';
+import { matchViolation } from '@test/support/builders';
+import { generateMutations } from '@test/support/mutations';
+
+import { writeCalendar } from './calendar-export';
+import { readCalendarText } from './calendar-file';
+
+const NOW = new Date('2027-01-01T12:00:00Z');
+const NEW_YORK_START = 'DTSTART;TZID=America/New_York:20270302T173000';
+
+/** Each event is a list of content lines. */
+function buildCalendar(...events) {
+  return [
+    'BEGIN:VCALENDAR',
+    ...events.flatMap((lines) => ['BEGIN:VEVENT', 'UID:uid', ...lines, 'END:VEVENT']),
+    'END:VCALENDAR',
+  ].join('\r\n');
+}
+
+const previewCalendar = (text, stored = []) =>
+  buildCalendarPreview(readCalendarText(text, NOW), 'Bay Herons', stored, NOW);
+const listStarts = (...events) =>
+  readCalendarText(buildCalendar(...events), NOW).occurrences.map(({ startAt }) => startAt);
+
+test.each([
+  [
+    'a TZID without a VTIMEZONE',
+    ['DTSTART;TZID=America/Los_Angeles:20270825T183000'],
+    '2027-08-26T01:30:00.000Z',
+  ],
+  ['a floating time', ['DTSTART:20270825T183000'], new Date(2027, 7, 25, 18, 30).toISOString()],
+  ['an all-day event', ['DTSTART;VALUE=DATE:20270825'], '2027-08-25'],
+  ['a date without VALUE=DATE', ['DTSTART:20270825', 'DTEND:20270826'], '2027-08-25'],
+  ['midnight to midnight', ['DTSTART:20270825T000000', 'DTEND:20270826T000000'], '2027-08-25'],
+  ['midnight in UTC', ['DTSTART:20270825T000000Z'], '2027-08-25T00:00:00.000Z'],
+])('reads the start of %s', (_description, lines, expected) => {
+  expect(listStarts(lines)).toEqual([expected]);
+});
+
+test('a repeat honours its exceptions and overrides across a daylight saving transition', () => {
+  const master = [
+    NEW_YORK_START,
+    'RRULE:FREQ=WEEKLY;COUNT=4',
+    'EXDATE;TZID=America/New_York:20270309T173000',
+  ];
+  const override = ['RECURRENCE-ID:20270323T213000Z', 'DTSTART:20270324T200000Z'];
+  expect(listStarts(override, master)).toEqual([
+    '2027-03-02T22:30:00.000Z',
+    '2027-03-16T21:30:00.000Z',
+    '2027-03-24T20:00:00.000Z',
+  ]);
+});
+
+test('an endless repeat is cut a year ahead', () => {
+  expect(listStarts([NEW_YORK_START, 'RRULE:FREQ=WEEKLY']).at(-1)).toBe('2027-12-28T22:30:00.000Z');
+});
+
+test.each([
+  ['Bay Herons vs. Foxes', 'game', 'Foxes'],
+  ['Foxes at Bay Herons', 'game', 'Foxes'],
+  ['🥍 Bay Herons @ Camp Hill · arrive 5:00', 'game', 'Camp Hill'],
+  ['Game: Herons vs Foxes at Memorial Field (Home)', 'game', 'Foxes'],
+  ['Bay Herons at TBD', 'game', ''],
+  ['vs 가람 폭시스', 'game', '가람 폭시스'],
+  ['연습 경기', 'game', ''],
+  ['Practice at Field 3', 'training', ''],
+  ['정기 훈련', 'training', ''],
+])('classifies "%s" as a %s', (title, type, opponent) => {
+  expect(previewCalendar(buildCalendar([NEW_YORK_START, `SUMMARY:${title}`])).rows).toMatchObject([
+    { isSelected: true, event: { type, opponent } },
+  ]);
+});
+
+test.each(['Bay Herons party at the pool', 'No practice', '학부모 모임'])(
+  'lists "%s" unticked, as a training',
+  (title) => {
+    expect(previewCalendar(buildCalendar([NEW_YORK_START, `SUMMARY:${title}`])).rows).toMatchObject(
+      [{ isSelected: false, event: { type: 'training' } }],
+    );
+  },
+);
+
+test.each([[['SUMMARY:vs Foxes', 'STATUS:CANCELLED']], [['SUMMARY:[CANCELED] vs Foxes']]])(
+  'reads a cancellation from %j',
+  (lines) => {
+    expect(previewCalendar(buildCalendar([NEW_YORK_START, ...lines])).rows).toMatchObject([
+      { event: { cancelled: true, opponent: 'Foxes' } },
+    ]);
+  },
+);
+
+test('a newer file updates the occurrences that it keeps and drops the others', () => {
+  const first = previewCalendar(buildCalendar([NEW_YORK_START, 'RRULE:FREQ=WEEKLY;COUNT=2']));
+  const stored = first.rows.map(({ event }, index) => ({ ...event, id: `e${index}`, game: null }));
+  const newer = buildCalendar([
+    NEW_YORK_START.replace('1730', '1800'),
+    'RRULE:FREQ=WEEKLY;COUNT=1',
+  ]);
+  expect(previewCalendar(newer, stored)).toMatchObject({
+    rows: [{ status: 'update' }],
+    droppedIds: ['e1'],
+  });
+});
+
+test.each([
+  ['a roster', 'Number,Name', 'notCalendar'],
+  ['a truncated file', buildCalendar([NEW_YORK_START]).slice(0, 60), 'truncatedCalendar'],
+  ['a file without events', buildCalendar(), 'noEventsFound'],
+  ['an impossible date', buildCalendar(['DTSTART:20271345T100000Z']), 'damagedCalendar'],
+  [
+    'an unknown zone',
+    buildCalendar(['DTSTART;TZID=Mars/Olympus:20270302T173000']),
+    'unknownTimeZone',
+  ],
+  [
+    'a rule that never matches',
+    buildCalendar([NEW_YORK_START, 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30']),
+    'unsupportedRepeat',
+  ],
+  [
+    '5,001 occurrences',
+    buildCalendar([NEW_YORK_START, 'RRULE:FREQ=DAILY;COUNT=5001']),
+    'tooManyOccurrences',
+  ],
+])('refuses %s with its cause', (_description, text, expectedCode) => {
+  expect(() => previewCalendar(text)).toThrow(matchViolation(expectedCode));
+});
+
+test('mutated input gives a named error, or events with valid starts', () => {
+  const text = buildCalendar([
+    NEW_YORK_START,
+    'RRULE:FREQ=WEEKLY;BYDAY=TU,TH;COUNT=6',
+    'SUMMARY:vs Foxes',
+  ]);
+  fc.assert(
+    fc.property(generateMutations(Buffer.from(text)), (bytes) => {
+      try {
+        for (const { event } of previewCalendar(Buffer.from(bytes).toString()).rows)
+          expect(event.startAt).toMatch(/^\d{4}-\d\d-\d\d/);
+      } catch (error) {
+        expect(error).toBeInstanceOf(RuleViolationError);
+      }
+    }),
+    { numRuns: 400 },
+  );
+});
+
+test('our export imports back, with special characters kept as text', () => {
+  const game = {
+    ...createEventDetails('game', '2027-03-02T22:30:00.000Z'),
+    opponent: 'Foxes; A, B',
+    location: '강변 구장',
+    notes: 'One\nEND:VEVENT',
+  };
+  const training = { ...createEventDetails('training', '2027-03-04'), title: 'Film review' };
+  const text = writeCalendar(
+    i18n.t,
+    'Bay Herons',
+    [
+      { ...game, id: 'a' },
+      { ...training, id: 'b' },
+    ],
+    NOW,
+  );
+  expect(previewCalendar(text).rows).toMatchObject([
+    { event: { ...game, title: expect.any(String) } },
+    { event: training, isSelected: true },
+  ]);
+});

@@ -1,0 +1,47 @@
+import { expectTexts, fillFields, findAll, findFirst, tapEach } from './support/actions';
+import { expect, test } from './support/fixtures';
+import { setUpTeam } from './support/flows';
+
+for (const timezoneId of ['America/New_York', 'Asia/Seoul']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test.beforeEach(async ({ page }) => {
+      await setUpTeam(page);
+      await tapEach(page, 'tab-schedule', 'add-training');
+      await fillFields(page, { 'event-date': '2027-03-02', 'event-time': '20:30' });
+      await tapEach(page, 'event-repeat');
+      await fillFields(page, { 'repeat-until': '2027-03-30' });
+      await tapEach(page, 'event-save');
+    });
+
+    test('a weekly training keeps its local day and time', async ({ page }) => {
+      await expect(findAll(page, 'dot-training')).toHaveCount(5);
+      await tapEach(page, 'day-2027-03-30');
+      await expectTexts(page, { 'event-row': /8:30 PM/ });
+    });
+
+    test('an occurrence and all that follow can be deleted', async ({ page }) => {
+      await tapEach(
+        page,
+        'day-2027-03-16',
+        'event-row',
+        'event-edit',
+        'event-delete',
+        'scope-following',
+        'confirm',
+      );
+      await expect(findAll(page, 'dot-training')).toHaveCount(2);
+      await expect(page.getByText('No events')).toBeVisible();
+    });
+
+    test('one occurrence can be cancelled', async ({ page }) => {
+      await tapEach(page, 'event-row', 'event-edit', 'event-cancelled', 'event-save', 'confirm');
+      await expect(findFirst(page, 'event-edit')).toBeVisible();
+      await tapEach(page, 'back');
+      await expectTexts(page, { 'event-row': /Cancelled/ });
+      await tapEach(page, 'day-2027-03-09');
+      await expect(findFirst(page, 'event-row')).not.toContainText('Cancelled');
+    });
+  });
+}
