@@ -1,10 +1,7 @@
 import type { FilesService, OutgoingFile, PhotosService, SharingService } from '@/services';
 
 function downloadFile({ name, mimeType, content, encoding }: OutgoingFile): void {
-  const part =
-    encoding === 'base64'
-      ? Uint8Array.from(atob(content), (character) => character.charCodeAt(0))
-      : content;
+  const part = encoding === 'base64' ? Uint8Array.fromBase64(content) : content;
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([part], { type: mimeType }));
   link.download = name;

@@ -14,6 +14,9 @@ const parameters = new URLSearchParams(window.location.search);
 // Hides inactive tabs, as on a phone. Otherwise they stay in the tab order.
 enableScreens();
 
+// In a browser, view-shot clones the whole document. Images are rendered in a sheet, outside the root.
+document.getElementById('root')?.setAttribute('data-html2canvas-ignore', '');
+
 i18n.on('languageChanged', (language) => {
   document.documentElement.lang = language;
 });

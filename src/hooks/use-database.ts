@@ -6,7 +6,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { createContext, use } from 'react';
+import { createContext, use, useState } from 'react';
 
 import type { Database, Operation } from '@/db/connection';
 
@@ -45,14 +45,19 @@ export function useDatabaseQuery<Result>(
   operation: Operation<Result>,
 ): Result | undefined {
   const database = useDatabase();
-  return useQuery({
+  const isFocused = useIsFocused();
+  const [hasLoaded, setHasLoaded] = useState(isFocused);
+  const { data } = useQuery({
     queryKey,
     queryFn: () => database.read(operation),
     meta: { topics },
-    subscribed: useIsFocused(),
+    // A screen that is prerendered loads its data once.
+    subscribed: isFocused || !hasLoaded,
     placeholderData: keepPreviousData,
     throwOnError: true,
-  }).data;
+  });
+  if (!hasLoaded && data !== undefined) setHasLoaded(true);
+  return data;
 }
 
 export async function invalidateTopics(

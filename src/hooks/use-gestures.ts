@@ -8,6 +8,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import { buildPolylinePath, findNearestIndex, type Point } from '@/lib/geometry';
 
@@ -38,6 +39,9 @@ interface DragOptions {
 }
 
 export function useDragGesture({ trail, onLift, onRelease, scrollView }: DragOptions): PanGesture {
+  // Stable callbacks keep a render during the drag from reconfiguring the native recogniser.
+  const handleLift = useLatestCallback(onLift);
+  const handleRelease = useLatestCallback(onRelease);
   const convertEvent = ({ x, y }: Point): Point => {
     'worklet';
     return scrollView ? { x: x - scrollView.scrollX.get(), y: y + scrollView.top } : { x, y };
@@ -54,7 +58,7 @@ export function useDragGesture({ trail, onLift, onRelease, scrollView }: DragOpt
     })
     .onStart(() => {
       'worklet';
-      scheduleOnRN(onLift, trail.get()[0]);
+      scheduleOnRN(handleLift, trail.get()[0]);
     })
     .onUpdate((event) => {
       'worklet';
@@ -62,14 +66,15 @@ export function useDragGesture({ trail, onLift, onRelease, scrollView }: DragOpt
     })
     .onEnd((event, isCompleted) => {
       'worklet';
-      scheduleOnRN(onRelease, isCompleted ? [...trail.get(), convertEvent(event)] : null);
+      scheduleOnRN(handleRelease, isCompleted ? [...trail.get(), convertEvent(event)] : null);
     });
 }
 
 export function useTapGesture(onTap: (point: Point) => void): TapGesture {
+  const handleTap = useLatestCallback(onTap);
   return Gesture.Tap().onEnd(({ x, y }, isCompleted) => {
     'worklet';
-    if (isCompleted) scheduleOnRN(onTap, { x, y });
+    if (isCompleted) scheduleOnRN(handleTap, { x, y });
   });
 }
 

@@ -33,8 +33,8 @@ test('reloading at random moments loses and doubles no confirmed event', async (
 });
 
 test('a read error shows a way back, and the screen works on a retry', async ({ page }) => {
+  await page.addInitScript(() => (window.failNextStatement = 'group by'));
   await setUpTeam(page);
-  await page.evaluate(() => (window.failNextStatement = 'matchEvents'));
   await tapEach(page, 'tab-stats');
   await expect(findFirst(page, 'error-screen')).toBeVisible();
   await expect(findFirst(page, 'tab-team')).toBeVisible();

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { useCloseSheet } from './Sheet';
 import { SheetPage } from './SheetPage';
+import { useCloseSheet } from './SheetPanel';
 
 interface ConfirmPageProps {
   title: string;

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { layout } from '../layout-styles';
-import { SHEET_TITLE_ID, useCloseSheet } from './Sheet';
+import { SheetContext } from './SheetPanel';
 
 interface SheetPageProps {
   title: string;
@@ -31,6 +31,7 @@ export function SheetPage({
 }: SheetPageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { titleId, closeSheet } = use(SheetContext);
   return (
     <>
       <View style={styles.handle} />
@@ -45,7 +46,7 @@ export function SheetPage({
           />
         )}
         <View style={layout.fill}>
-          <AppText id={SHEET_TITLE_ID} variant="heading" role="heading" numberOfLines={3}>
+          <AppText id={titleId} variant="heading" role="heading" numberOfLines={3}>
             {title}
           </AppText>
           {subtitle ? (
@@ -58,7 +59,7 @@ export function SheetPage({
           icon="close"
           variant="plain"
           label={t('common.close')}
-          onPress={useCloseSheet()}
+          onPress={closeSheet}
           testID="sheet-close"
         />
       </View>

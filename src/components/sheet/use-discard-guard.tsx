@@ -1,8 +1,7 @@
-import { useNavigation } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '@/hooks/navigation';
+import { goBack, useBackInterceptor } from '@/hooks/navigation';
 
 import { ConfirmPage } from './ConfirmPage';
 import { Sheet } from './Sheet';
@@ -17,18 +16,12 @@ interface DiscardGuard {
 /** Asks before a screen with unsaved changes is removed from the stack. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isLeavingRef = useRef(false);
   const [isAsking, setIsAsking] = useState(false);
 
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) => {
-        if (!hasUnsavedChanges || isLeavingRef.current) return;
-        event.preventDefault();
-        setIsAsking(true);
-      }),
-    [navigation, hasUnsavedChanges],
+  useBackInterceptor(
+    () => hasUnsavedChanges && !isLeavingRef.current,
+    () => setIsAsking(true),
   );
 
   function leaveScreen(navigate?: () => void): void {

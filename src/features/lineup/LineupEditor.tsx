@@ -11,6 +11,7 @@ import {
   SlotField,
   useProjection,
 } from '@/components/field';
+import { layout } from '@/components/layout-styles';
 import { useDragGesture, useDragTrail } from '@/hooks/use-gestures';
 import { useLineupMoves } from '@/hooks/use-lineup-moves';
 import { findSlotKey, listBenchPlayers, type Assignments, type Lineup } from '@/lacrosse/lineup';
@@ -76,7 +77,7 @@ function MeasuredEditor({
   return (
     <>
       <GestureDetector gesture={fieldDrag}>
-        <View collapsable={false} testID="lineup-field">
+        <View collapsable={false} testID="lineup-field" style={layout.fill}>
           <SlotField
             hasMarkingIDs
             projection={projection}

@@ -97,11 +97,11 @@ export function MonthGrid({ selectedDay, today, eventsByDay }: MonthGridProps): 
       {range(days[0].getDay()).map((index) => (
         <View key={index} style={styles.cell} />
       ))}
-      {days.map(formatDayKey).map((dayKey) => {
+      {days.map(formatDayKey).map((dayKey, index) => {
         const types = eventsByDay[dayKey]?.map(({ type }) => type) ?? [];
         return (
           <DayCell
-            key={dayKey}
+            key={index}
             dayKey={dayKey}
             isSelected={dayKey === selectedKey}
             isToday={dayKey === todayKey}

@@ -7,6 +7,7 @@ import { TextInput, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Deferred } from '@/components/Deferred';
 import { layout } from '@/components/layout-styles';
 import { PlayerFields } from '@/components/PlayerFields';
 import { Screen } from '@/components/Screen';
@@ -80,27 +81,29 @@ export function PlayerFormScreen(): ReactElement {
         isSubmitted={isSubmitted}
         nameProps={{ ref: nameInputRef, autoFocus: !existing }}
       />
-      <Card
-        title={t('player.attributes')}
-        accessory={
-          attributes && (
-            <Badge
-              label={`${t('player.overall')} ${calculateOverall({ ...attributes, position: draft.position })}`}
-            />
-          )
-        }
-      >
-        <View style={layout.stack}>
-          {ATTRIBUTES.map((attribute) => (
-            <AttributeField
-              key={attribute}
-              attribute={attribute}
-              text={draft[attribute]}
-              onChange={updateDraft}
-            />
-          ))}
-        </View>
-      </Card>
+      <Deferred>
+        <Card
+          title={t('player.attributes')}
+          accessory={
+            attributes && (
+              <Badge
+                label={`${t('player.overall')} ${calculateOverall({ ...attributes, position: draft.position })}`}
+              />
+            )
+          }
+        >
+          <View style={layout.stack}>
+            {ATTRIBUTES.map((attribute) => (
+              <AttributeField
+                key={attribute}
+                attribute={attribute}
+                text={draft[attribute]}
+                onChange={updateDraft}
+              />
+            ))}
+          </View>
+        </Card>
+      </Deferred>
       {discardPrompt}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Deferred } from '@/components/Deferred';
 import { Jersey } from '@/components/field';
 import { layout } from '@/components/layout-styles';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
@@ -78,9 +79,11 @@ export function PlayerScreen({ sections }: PlayerScreenProps): ReactElement {
       <Card title={t('player.attributes')}>
         <RadarChart attributes={player} />
       </Card>
-      {sections.map((Section, index) => (
-        <Section key={index} player={player} />
-      ))}
+      <Deferred>
+        {sections.map((Section, index) => (
+          <Section key={index} player={player} />
+        ))}
+      </Deferred>
       {isRemoving && (
         <Sheet onClose={() => setIsRemoving(false)}>
           <RemovePlayerPage player={player} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Deferred } from '@/components/Deferred';
 import { Jersey } from '@/components/field';
 import { FormField } from '@/components/FormField';
 import { layout } from '@/components/layout-styles';
@@ -77,35 +78,37 @@ export function UniformScreen(): ReactElement {
           ))}
         </View>
       </FormField>
-      <FormField label={t('uniform.pattern')}>
-        <View role="radiogroup" style={layout.grid}>
-          {PATTERNS.map((pattern) => (
-            <JerseyOption
-              key={pattern}
-              uniform={{ ...draft, pattern, presetKey: null }}
-              label={t(`uniform.patterns.${pattern}`)}
-              isSelected={pattern === draft.pattern}
-              onSelect={updateDraft}
-              testID={`pattern-${pattern}`}
-            />
-          ))}
-        </View>
-      </FormField>
-      <FormField label={t('uniform.colors')}>
-        <SegmentedControl
-          label={t('uniform.colors')}
-          options={COLOR_KEYS}
-          value={colorKey}
-          onChange={setColorKey}
-          getLabel={(key) => t(`uniform.${key}`)}
-          testID="uniform-color"
+      <Deferred>
+        <FormField label={t('uniform.pattern')}>
+          <View role="radiogroup" style={layout.grid}>
+            {PATTERNS.map((pattern) => (
+              <JerseyOption
+                key={pattern}
+                uniform={{ ...draft, pattern, presetKey: null }}
+                label={t(`uniform.patterns.${pattern}`)}
+                isSelected={pattern === draft.pattern}
+                onSelect={updateDraft}
+                testID={`pattern-${pattern}`}
+              />
+            ))}
+          </View>
+        </FormField>
+        <FormField label={t('uniform.colors')}>
+          <SegmentedControl
+            label={t('uniform.colors')}
+            options={COLOR_KEYS}
+            value={colorKey}
+            onChange={setColorKey}
+            getLabel={(key) => t(`uniform.${key}`)}
+            testID="uniform-color"
+          />
+        </FormField>
+        <ColorField
+          key={colorKey}
+          color={draft[colorKey]}
+          onChange={(color) => updateDraft({ [colorKey]: color, presetKey: null })}
         />
-      </FormField>
-      <ColorField
-        key={colorKey}
-        color={draft[colorKey]}
-        onChange={(color) => updateDraft({ [colorKey]: color, presetKey: null })}
-      />
+      </Deferred>
       {discardPrompt}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { Deferred } from '@/components/Deferred';
 import { EditEventButton, EventSummary } from '@/components/EventSummary';
 import { ExportPage } from '@/components/export';
 import { Screen } from '@/components/Screen';
@@ -94,10 +95,12 @@ export function GameScreen({ record, playingTimeCard }: GameScreenProps): ReactE
               />
             )}
           </ResultCard>
-          <BoxScoreCard record={record} />
-          {playingTimeCard}
-          <ReviewCard game={game} />
-          <LogCard record={record} />
+          <Deferred>
+            <BoxScoreCard record={record} />
+            {playingTimeCard}
+            <ReviewCard game={game} />
+            <LogCard record={record} />
+          </Deferred>
         </>
       )}
       {page && (

@@ -5,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
+import { Deferred } from '@/components/Deferred';
 import { layout } from '@/components/layout-styles';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { NumberCircle } from '@/components/NumberCircle';
@@ -126,20 +127,22 @@ function RatingsEditor({
           ))}
         </RowGroup>
       )}
-      {tickable.length > 0 && (
-        <RowGroup title={t('ratings.alsoPlayed')}>
-          {tickable.map((player) => (
-            <PlayerRow
-              key={player.id}
-              player={player}
-              role="checkbox"
-              isChecked={appeared.includes(player)}
-              onPress={() => togglePlayed(player.id)}
-              testID={`played-${player.number}`}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <Deferred>
+        {tickable.length > 0 && (
+          <RowGroup title={t('ratings.alsoPlayed')}>
+            {tickable.map((player) => (
+              <PlayerRow
+                key={player.id}
+                player={player}
+                role="checkbox"
+                isChecked={appeared.includes(player)}
+                onPress={() => togglePlayed(player.id)}
+                testID={`played-${player.number}`}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </Deferred>
       {discardPrompt}
     </Screen>
   );

@@ -5,11 +5,11 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { FieldArea, SlotField } from '@/components/field';
+import { SlotField, useProjection } from '@/components/field';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SheetPage } from '@/components/sheet';
 import { Touchable } from '@/components/Touchable';
-import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { MAX_SHEET_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { useSaveAttendance } from '@/hooks/use-events';
 import { useGameClock } from '@/hooks/use-game-clock';
 import type { GameRecord } from '@/hooks/use-games';
@@ -17,7 +17,7 @@ import { useLineupMoves } from '@/hooks/use-lineup-moves';
 import { useActiveTeam } from '@/hooks/use-teams';
 import { useColors } from '@/hooks/use-theme';
 import { formatMinutes } from '@/i18n/labels';
-import { createProjection } from '@/lacrosse/field';
+import { FRAME_ASPECT_RATIO } from '@/lacrosse/field';
 import {
   getAttendance,
   getOnField,
@@ -51,6 +51,11 @@ export function OnFieldPage({
   const { game, log, attendance, plan } = record;
   const { team, players } = useActiveTeam();
   const window = useWindowDimensions();
+  const fieldWidth = Math.min(window.width, MAX_SHEET_WIDTH) - BENCH_WIDTH;
+  const projection = useProjection(game, {
+    width: fieldWidth,
+    height: Math.min(window.height * 0.58, fieldWidth / FRAME_ASPECT_RATIO),
+  });
   const saveAttendance = useSaveAttendance(game.id);
   const now = useGameClock(game);
   const onField = getOnField(game, log);
@@ -93,26 +98,18 @@ export function OnFieldPage({
         </>
       }
     >
-      <View
-        style={[
-          styles.body,
-          { height: Math.min(window.height * 0.62, (window.width - BENCH_WIDTH) * 1.5) },
-        ]}
-      >
-        <FieldArea>
-          {(size) => (
-            <SlotField
-              projection={createProjection(game, size)}
-              formation={game}
-              assignments={onField}
-              players={players}
-              uniform={team.uniform}
-              selectedKey={selection.slotKey}
-              getCaption={getMinutes}
-              onPressSlot={({ key }) => pressTarget({ slotKey: key, playerId: onField[key] })}
-            />
-          )}
-        </FieldArea>
+      <View style={[styles.body, { height: projection.viewport.height }]}>
+        <SlotField
+          projection={projection}
+          formation={game}
+          assignments={onField}
+          players={players}
+          uniform={team.uniform}
+          selectedKey={selection.slotKey}
+          getCaption={getMinutes}
+          onPressSlot={({ key }) => pressTarget({ slotKey: key, playerId: onField[key] })}
+        />
+
         <ScrollView tabIndex={0} style={styles.bench} contentContainerStyle={styles.benchContent}>
           <SectionLabel text={t('lineup.bench')} />
           {bench.map((player) => (
@@ -180,7 +177,7 @@ function BenchEntry({
 }
 
 const styles = StyleSheet.create({
-  body: { flexDirection: 'row', flexShrink: 1, marginVertical: SPACE.sm },
+  body: { flexDirection: 'row', marginVertical: SPACE.sm },
   bench: { width: BENCH_WIDTH, flexGrow: 0 },
   benchContent: { gap: SPACE.xs, paddingHorizontal: 6 },
   entry: {

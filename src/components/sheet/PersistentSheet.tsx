@@ -1,0 +1,47 @@
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBackInterceptor } from '@/hooks/navigation';
+
+import { layout } from '../layout-styles';
+import { SheetPanel, type SheetProps } from './SheetPanel';
+
+interface PersistentSheetProps extends SheetProps {
+  isOpen: boolean;
+  page: ReactNode;
+}
+
+/**
+ * A sheet over `children` whose `page` stays mounted while it is closed. Opening it mounts nothing
+ * and presents no native modal, which suits a sheet that opens hundreds of times in a game.
+ */
+export function PersistentSheet({
+  isOpen,
+  page,
+  onClose,
+  children,
+}: PersistentSheetProps): ReactElement {
+  const titleId = useId();
+  useBackInterceptor(() => isOpen, onClose);
+  return (
+    <>
+      <View aria-hidden={isOpen} collapsable={false} style={layout.fill}>
+        {children}
+      </View>
+      <View
+        role="dialog"
+        aria-modal={isOpen}
+        aria-labelledby={titleId}
+        style={[StyleSheet.absoluteFill, !isOpen && styles.hidden]}
+      >
+        <SheetPanel isOpen={isOpen} titleId={titleId} onClose={onClose}>
+          {page}
+        </SheetPanel>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});
