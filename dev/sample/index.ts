@@ -50,6 +50,6 @@ export async function loadSample(connection: SqlConnection, sampleName: string):
       await updateSettings(session, { premium: true });
     for (const [index, team] of teams.entries())
       await addSampleTeam({ session, random, language, teamId: getTeamId(index) }, team, index);
-    await updateSettings(session, { activeTeamId: getTeamId(0) });
+    await updateSettings(session, { activeTeamId: getTeamId(0), defaultMode: teams[0].mode });
   });
 }

@@ -77,7 +77,7 @@ export function StatTable({
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     table: { flexDirection: 'row' },
-    labels: { width: '38%', maxWidth: 200, justifyContent: 'flex-end' },
+    labels: { minWidth: 48, maxWidth: '44%', justifyContent: 'flex-end' },
     grow: { flexGrow: 1 },
     column: { flexGrow: 1, minWidth: 34 },
     cell: {

@@ -21,6 +21,7 @@ export const transferStrings = {
       number: 'Number',
       position: 'Position',
     },
+    noNameColumn: 'No name column was found. Choose one under Columns.',
     garbledHelp:
       'Some text looks garbled. Save the file as “CSV UTF-8”, or paste the rows instead.',
     notes: {

@@ -58,7 +58,7 @@ export const gameStrings: Translation<typeof english.gameStrings> = {
     teamRow: '팀',
     total: '합계',
     noStats: '아직 기록이 없습니다.',
-    leadChart: '골마다 본 점수 차',
+    leadChart: '점수 차 흐름',
     leadSummary: '최대 리드 {{lead}}점 · 최대 열세 {{deficit}}점',
     modeLock: {
       men: {

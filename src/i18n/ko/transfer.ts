@@ -22,6 +22,7 @@ export const transferStrings: Translation<typeof english.transferStrings> = {
       number: '등번호',
       position: '포지션',
     },
+    noNameColumn: '이름 열을 찾지 못했습니다. ‘열 선택’에서 골라 주세요.',
     garbledHelp: '깨진 글자가 있습니다. 파일을 ‘CSV UTF-8’로 저장하거나 내용을 붙여넣어 주세요.',
     notes: {
       staff: '코치·스태프',

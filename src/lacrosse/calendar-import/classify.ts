@@ -19,7 +19,7 @@ const CANCELLED_PATTERN =
   /[[(*]*(\b(cancell?ed|postponed|rained out)\b|(우천 ?)?취소됨?)[\])*!]*/gi;
 const EMOJI_PATTERN = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF]|\uFE0F|\u200D/gu;
 const TRAINING_PATTERN =
-  /practi[cs]e|training|camp\b|\b(workouts?|conditioning|skills|drills|tryouts?|wall ?ball|walk-?through)\b|훈련|연습(?! ?(경기|게임|시합))|트레이닝/i;
+  /practi[cs]e|trainings?\b|camp\b|\b(workouts?|conditioning|skills|drills|tryouts?|wall ?ball|walk-?through)\b|훈련|연습(?! ?(경기|게임|시합))|트레이닝/i;
 const GAME_PATTERN =
   /\b(games?|match|scrimmage|friendly|playoffs?|tournament|(semi|quarter)-?finals?|championship|jamboree)\b|경기(?!장|도)|시합|대회|친선전|결승|예선|리그전/i;
 const OTHER_PATTERN =

@@ -94,7 +94,11 @@ function mapHeader(cells: string[]): ColumnMapping {
     : mapping;
 }
 
-/** Returns the early row that names the most fields, provided that one of them is a name. */
+export function hasNameColumn({ name, firstName, lastName }: ColumnMapping): boolean {
+  return (name ?? firstName ?? lastName) !== undefined;
+}
+
+/** Returns the early row that names the most fields: at least a name, or a number and a position. */
 export function findHeader(
   rows: string[][],
 ): { index: number; mapping: ColumnMapping; fieldCount: number } | undefined {
@@ -104,7 +108,7 @@ export function findHeader(
   });
   return maxBy(
     candidates.filter(
-      ({ mapping }) => (mapping.name ?? mapping.firstName ?? mapping.lastName) !== undefined,
+      ({ mapping }) => hasNameColumn(mapping) || ('number' in mapping && 'position' in mapping),
     ),
     ({ fieldCount }) => fieldCount,
   );
@@ -143,9 +147,9 @@ export function hasVerbatimNames({ header, mapping }: RosterTable): boolean {
   );
 }
 
-/** Drops blank rows, titles above the header and repeats of the header, and maps the columns. */
+/** Drops blank rows, rules, titles above the header and repeats of it, and maps the columns. */
 export function createRosterTable(sourceRows: string[][]): RosterTable {
-  const filledRows = sourceRows.filter((row) => row.some((cell) => cell.trim() !== ''));
+  const filledRows = sourceRows.filter((row) => row.some((cell) => /[\p{L}\p{N}?]/u.test(cell)));
   const found = findHeader(filledRows);
   const bodyRows = filledRows.slice(found ? found.index + 1 : 0);
   if (bodyRows.length > MAX_ROSTER_ROWS)

@@ -36,9 +36,8 @@ export interface PreviewRow {
 
 /** Replacement characters, question marks, or a run of Latin-1 symbols: signs of a wrong encoding. */
 const GARBLED_PATTERN = /\uFFFD|\?\?|[\u0080-\u00ff]{3}|[\u00c2\u00c3][\u0080-\u00bf]/;
-/** Scripts into which a misdetected Korean file decodes. */
-const UNEXPECTED_SCRIPT_PATTERN =
-  /[\u0370-\u06ff\u2500-\u259f\u3040-\u30ff\u4e00-\u9fff\ue000-\uf8ff\uff61-\uff9f]/;
+/** A misdetected Korean file decodes to other scripts, and loses its position words too. */
+const OTHER_SCRIPTS_ONLY_PATTERN = /^[^a-z가-힣]*[^\0-\x7f가-힣][^a-z가-힣]*$/i;
 
 function hasSameName(first: { name: string }, second: { name: string }): boolean {
   return first.name.toLowerCase() === second.name.toLowerCase();
@@ -71,7 +70,7 @@ function findReasonToSkip(
   if (stored && !stored.archived) return 'alreadyOnRoster';
   if (
     GARBLED_PATTERN.test(row.name) ||
-    (UNEXPECTED_SCRIPT_PATTERN.test(row.name) && row.positions.length === 0)
+    (OTHER_SCRIPTS_ONLY_PATTERN.test(row.name) && row.positions.length === 0)
   )
     return 'garbled';
   if (validateName(row.name)) return 'invalidName';

@@ -60,8 +60,6 @@ export function isSummaryText(text: string): boolean {
 
 /** Reads "7", "#7", "No. 7", "7번", "7.0" and "00". Returns null for anything else. */
 export function parseNumberCell(text: string): number | null {
-  const match = /^(?:#|no\.?|'|=")?\s*(\d{1,3})(?:[.,]0+|번|"|\.)?$/i.exec(
-    text.normalize('NFKC').trim(),
-  );
-  return match ? parseJerseyNumber(match[1]) : null;
+  const match = /^(?:#|no\.?|'|=")?\s*(\d[\d.,e+]*)[번"]?$/i.exec(text.normalize('NFKC').trim());
+  return match ? parseJerseyNumber(String(Number(match[1].replace(',', '.')))) : null;
 }

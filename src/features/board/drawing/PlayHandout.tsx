@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Poster, type PosterCanvas } from '@/components/export';
 import { Field, GraphicText, useProjection } from '@/components/field';
-import { layout } from '@/components/layout-styles';
 import { LIGHT_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
 import { resolveMotion, type BoardContent } from '@/lacrosse/board';
@@ -47,7 +46,7 @@ function StepPanels({
   );
 
   return (
-    <View style={[layout.grid, { gap }]}>
+    <View style={[styles.panels, { gap }]}>
       {board.captions.map((caption, step) => (
         <View key={step} style={{ width: panelWidth }}>
           <Field projection={projection} style={{ borderRadius: gap }}>
@@ -100,6 +99,13 @@ export function PlayHandout(props: PlayHandoutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  panels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+  },
   stepNumber: {
     position: 'absolute',
     top: 0,

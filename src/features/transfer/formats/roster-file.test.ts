@@ -59,6 +59,10 @@ test.each([
     'No,Name,Jersey,Position\n1,Sam Lee,7,A\n2,Kit Moss,12,G',
   ],
   ['coaches and totals', `${CLEAN_CSV},Pat Dunn,Head Coach\nTotal,2,\n`],
+  [
+    'a Markdown table',
+    '```\n| # | Name | Pos |\n|---|---|---|\n| 7 | Sam Lee | A |\n| 1.2E+1 | Kit Moss | G |\n```',
+  ],
   ['no header', '7,Sam,Lee,A\n12,Kit,Moss,G'],
   ['a typed list', 'Herons roster\n#7 Sam Lee, attack\n12. Kit Moss - goalie'],
   ['a typed list with trailing numbers', 'Lee, Sam (7) A\nKit Moss #12 GK'],
@@ -117,6 +121,10 @@ test('a row without a position becomes a marked midfielder', async () => {
   expect(await previewRoster('#7 Sam Lee')).toMatchObject([
     { player: { position: 'M' }, notes: ['missingPosition'] },
   ]);
+});
+
+test('a header without a name column selects nobody', async () => {
+  expect(await listSelected('Number,Year,Position\n7,Senior,A')).toEqual([]);
 });
 
 test('a garbled name starts unticked', async () => {

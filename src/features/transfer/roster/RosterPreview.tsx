@@ -18,6 +18,7 @@ import { validateName } from '@/lacrosse/names';
 import { validateNumber } from '@/lacrosse/roster';
 import {
   buildRosterPreview,
+  hasNameColumn,
   type ColumnMapping,
   type PreviewRow,
   type RosterTable,
@@ -99,9 +100,12 @@ export function RosterPreview({
         data={rows}
         contentContainerStyle={layout.listContent}
         ListHeaderComponent={
-          rows.some(({ notes }) => notes.includes('garbled')) ? (
-            <Callout message={t('rosterImport.garbledHelp')} testID="import-garbled" />
-          ) : null
+          <>
+            {!hasNameColumn(mapping) && <Callout message={t('rosterImport.noNameColumn')} />}
+            {rows.some(({ notes }) => notes.includes('garbled')) && (
+              <Callout message={t('rosterImport.garbledHelp')} testID="import-garbled" />
+            )}
+          </>
         }
         renderItem={({ item: { player, notes, isSelected, sourceNumber }, index }) => (
           <ImportRow

@@ -1,0 +1,39 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { expect, test } from './support/fixtures';
+import { listOverflowingText, scaleText } from './support/large-text';
+import { runTour, TOURS, waitForStableDom } from './support/tour';
+
+async function listSeriousViolations(builder) {
+  // Legacy mode skips the extra page that axe otherwise opens to merge the results of frames.
+  const { violations } = await builder.setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+for (const tourName of Object.keys(TOURS)) {
+  test(`the ${tourName} tour is accessible in both themes and with text at 150%`, async ({
+    page,
+  }) => {
+    test.slow();
+    await runTour(page, tourName, async (stopName) => {
+      expect
+        .soft(await listSeriousViolations(new AxeBuilder({ page })), `${stopName}, light`)
+        .toEqual([]);
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await waitForStableDom(page);
+      // Only colours differ between the themes.
+      expect
+        .soft(
+          await listSeriousViolations(new AxeBuilder({ page }).withRules('color-contrast')),
+          `${stopName}, dark`,
+        )
+        .toEqual([]);
+      const restoreText = await scaleText(page, 1.5);
+      expect.soft(await listOverflowingText(page), `${stopName}, 150%`).toEqual([]);
+      await restoreText.evaluate((restore) => restore());
+      await page.emulateMedia({ colorScheme: 'light' });
+    });
+  });
+}
