@@ -13,8 +13,13 @@ const projectDirectory = mkdtempSync(path.join(tmpdir(), 'stickside-prebuild-'))
 const readOutput = (file) => readFileSync(path.join(projectDirectory, file), 'utf8');
 
 function generateProjects() {
-  for (const name of ['app.json', 'package.json', 'assets']) cpSync(name, path.join(projectDirectory, name), { recursive: true });
-  symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'), 'junction');
+  for (const name of ['app.json', 'package.json', 'assets'])
+    cpSync(name, path.join(projectDirectory, name), { recursive: true });
+  symlinkSync(
+    path.resolve('node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+    'junction',
+  );
   execSync('expo prebuild --no-install', { cwd: projectDirectory });
 }
 
@@ -22,21 +27,35 @@ function checkAndroid() {
   const manifest = readOutput('android/app/src/main/AndroidManifest.xml');
   assert.match(manifest, /android:allowBackup="false"/);
   // Library manifests are merged later, so each permission must be removed explicitly.
-  for (const permission of ['EXTERNAL_STORAGE', 'MEDIA_IMAGES', 'MEDIA_VIDEO', 'MEDIA_AUDIO', 'MEDIA_VISUAL_USER_SELECTED']) {
+  for (const permission of [
+    'EXTERNAL_STORAGE',
+    'MEDIA_IMAGES',
+    'MEDIA_VIDEO',
+    'MEDIA_AUDIO',
+    'MEDIA_VISUAL_USER_SELECTED',
+  ]) {
     assert.match(manifest, new RegExp(`READ_${permission}"[^>]*tools:node="remove"`));
   }
   for (const [language, appName] of Object.entries(APP_NAMES)) {
-    assert.match(readOutput(`android/app/src/main/res/values-b+${language}/strings.xml`), new RegExp(`"app_name">"?${appName}`));
+    assert.match(
+      readOutput(`android/app/src/main/res/values-b+${language}/strings.xml`),
+      new RegExp(`"app_name">"?${appName}`),
+    );
   }
 }
 
 function checkIos() {
   const infoPlist = readOutput('ios/Stickside/Info.plist');
-  assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g), ['NSPhotoLibraryAddUsageDescription']);
+  assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g), [
+    'NSPhotoLibraryAddUsageDescription',
+  ]);
   for (const [language, appName] of Object.entries(APP_NAMES)) {
     const strings = readOutput(`ios/Stickside/Supporting/${language}.lproj/InfoPlist.strings`);
     assert.match(strings, new RegExp(`CFBundleDisplayName"? = "${appName}"`));
-    assert.match(strings, new RegExp(`NSPhotoLibraryAddUsageDescription"? = ".*${PHOTO_PROMPT_WORDS[language]}`));
+    assert.match(
+      strings,
+      new RegExp(`NSPhotoLibraryAddUsageDescription"? = ".*${PHOTO_PROMPT_WORDS[language]}`),
+    );
   }
 }
 

@@ -12,7 +12,14 @@ for (const platform of ['ios', 'android']) {
     .flatMap((name) => JSON.parse(readFileSync(path.join(directory, name), 'utf8')).sources);
 
   // Guards the next assertion against a change in the format of source paths.
-  assert(sources.some((source) => /^\/?src\/register-app/.test(source)), `The ${platform} source map does not list src/register-app`);
-  assert.deepEqual(sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)), [], `The ${platform} bundle contains development modules`);
+  assert(
+    sources.some((source) => /^\/?src\/register-app/.test(source)),
+    `The ${platform} source map does not list src/register-app`,
+  );
+  assert.deepEqual(
+    sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)),
+    [],
+    `The ${platform} bundle contains development modules`,
+  );
   console.log(`${platform}: ${sources.length} modules, none from dev/, test/ or bench/`);
 }

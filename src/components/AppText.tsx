@@ -1,10 +1,10 @@
 import { mapValues } from 'es-toolkit/object';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
-import { createThemedStyles } from '@/hooks/use-theme';
+import { createThemedStyles, FontScaleContext } from '@/hooks/use-theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,16 +19,22 @@ export function AppText({
   color = 'ink',
   isTabular,
   isCentered,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...props
 }: AppTextProps): ReactElement {
   const colorStyles = useColorStyles();
+  // Scaled here because Android applies maxFontSizeMultiplier to fontSize but not to lineHeight.
+  const scale = Math.min(use(FontScaleContext), maxFontSizeMultiplier ?? MAX_FONT_SCALE);
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const scaledStyle = scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      allowFontScaling={false}
       lineBreakStrategyIOS="hangul-word"
       style={[
         styles[variant],
+        scaledStyle,
         isTabular && styles.tabular,
         isCentered && styles.centered,
         colorStyles[color],

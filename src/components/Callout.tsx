@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-theme';
 
-import { AppText } from './AppText';
+import { AlertText } from './AlertText';
 import { TONE_COLORS, type Tone } from './Badge';
 import { Icon } from './Icon';
 import { layout } from './layout-styles';
@@ -27,9 +27,9 @@ export function Callout({
     <View testID={testID} style={[styles.callout, { backgroundColor: useColors()[background] }]}>
       <View style={layout.row}>
         <Icon name="alert-circle-outline" color={foreground} />
-        <AppText variant="label" color={foreground} role="alert" style={layout.fill}>
+        <AlertText variant="label" color={foreground} style={layout.fill}>
           {message}
-        </AppText>
+        </AlertText>
       </View>
       {children}
     </View>

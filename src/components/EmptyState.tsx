@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   },
   message: { maxWidth: 320 },
   actions: {
+    width: 240,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 
 interface FormFieldProps {
@@ -25,11 +26,7 @@ export function FormField({
         {label}
       </AppText>
       {children}
-      {error ? (
-        <AppText variant="detail" color="negative" role="alert" testID={errorTestID}>
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <AlertText testID={errorTestID}>{error}</AlertText> : null}
     </View>
   );
 }

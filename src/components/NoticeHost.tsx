@@ -6,6 +6,7 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { discardFailedWrites, hideToast, retryFailedWrites, useNotices } from '@/hooks/use-notices';
 import { createThemedStyles } from '@/hooks/use-theme';
 
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { IconButton } from './IconButton';
@@ -28,9 +29,9 @@ export function NoticeHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
     <View style={[styles.host, styles[edge]]}>
       {failedCount > 0 && (
         <View testID="write-failed" style={[styles.notice, styles.failure]}>
-          <AppText variant="label" color="negative" role="alert" style={layout.fill}>
+          <AlertText variant="label" style={layout.fill}>
             {t('common.writeFailed', { count: failedCount })}
-          </AppText>
+          </AlertText>
           <Chip label={t('common.retry')} isSelected onPress={retryFailedWrites} testID="retry" />
           <IconButton
             icon="close"

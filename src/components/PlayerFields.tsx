@@ -8,7 +8,7 @@ import { ROLES } from '@/lacrosse/formats';
 import { parseJerseyNumber, validateNumber, type PlayerDraft } from '@/lacrosse/roster';
 import { toggleItem } from '@/lib/collections';
 
-import { AppText } from './AppText';
+import { AlertText } from './AlertText';
 import { Chip } from './Chip';
 import { FormField } from './FormField';
 import { layout } from './layout-styles';
@@ -71,15 +71,9 @@ export function PlayerFields({
           </FormField>
         </View>
         {showsNumberError && (
-          <AppText
-            variant="detail"
-            color="negative"
-            role="alert"
-            testID="player-number-error"
-            style={styles.numberError}
-          >
+          <AlertText testID="player-number-error" style={styles.numberError}>
             {describeViolation(t, numberViolation)}
-          </AppText>
+          </AlertText>
         )}
       </View>
       <FormField label={t('player.position')}>

@@ -8,6 +8,11 @@ import { AppText } from './AppText';
 import type { ChoiceProps } from './ChipGroup';
 import { Touchable } from './Touchable';
 
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** Required inside a row: Yoga gives a container with growing children all available width. */
+  isCompact?: boolean;
+}
+
 /** A single choice among up to four short options. `label` is for screen readers only. */
 export function SegmentedControl<Value extends string>({
   label,
@@ -16,7 +21,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
   getLabel,
   testID,
-}: ChoiceProps<Value>): ReactElement {
+  isCompact,
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -27,7 +33,11 @@ export function SegmentedControl<Value extends string>({
           aria-checked={option === value}
           onPress={() => onChange(option)}
           testID={testID && `${testID}-${option}`}
-          style={[styles.segment, option === value && styles.selected]}
+          style={[
+            styles.segment,
+            !isCompact && styles.growing,
+            option === value && styles.selected,
+          ]}
         >
           <AppText
             variant="label"
@@ -46,9 +56,8 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     track: { flexDirection: 'row', borderRadius: RADIUS.md, backgroundColor: colors.fill },
+    growing: { flexGrow: 1, flexShrink: 1 },
     segment: {
-      flexGrow: 1,
-      flexShrink: 1,
       justifyContent: 'center',
       minWidth: TOUCH_TARGET,
       minHeight: TOUCH_TARGET,

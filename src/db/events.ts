@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { addWeeks } from 'date-fns/addWeeks';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { and, between, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { chunk, partition } from 'es-toolkit/array';
@@ -117,7 +118,13 @@ export async function createEvent(
   { repeat, ...event }: NewEvent,
 ): Promise<void> {
   if (!repeat) return writeEvents(session, teamId, [event]);
-  const starts = expandWeeklyRepeat(event.startAt, repeat.weekdays, repeat.until);
+  // Any later end date exceeds the limit too, and would only be slower to expand.
+  const horizon = addWeeks(parseStartAt(event.startAt), MAX_REPEAT_OCCURRENCES + 1);
+  const starts = expandWeeklyRepeat(
+    event.startAt,
+    repeat.weekdays,
+    repeat.until < horizon ? repeat.until : horizon,
+  );
   if (starts.length === 0) throw new RuleViolationError('repeatEmpty');
   if (starts.length > MAX_REPEAT_OCCURRENCES)
     throw new RuleViolationError('repeatTooLong', { limit: MAX_REPEAT_OCCURRENCES });

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import type { Services } from '@/services';
 
 import { deviceDatabase } from './database';
@@ -14,4 +15,5 @@ export const deviceServices: Services = {
   photos: devicePhotos,
   printing: devicePrinting,
   DateInput: DeviceDateInput,
+  setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 };

@@ -6,9 +6,10 @@ import type { PrintingService } from '@/services';
 const CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
 export const devicePrinting: PrintingService = {
-  async printHtml(html, paper) {
+  async printHtml(html, { width, height, margin }) {
+    const margins = { top: margin, right: margin, bottom: margin, left: margin };
     try {
-      await printAsync({ html, ...paper });
+      await printAsync({ html, width, height, margins });
     } catch (error) {
       const isCancelled =
         error instanceof Error && 'code' in error && error.code === CANCELLED_CODE;

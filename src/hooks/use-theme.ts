@@ -6,6 +6,9 @@ export type ColorScheme = 'light' | 'dark';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
 
+/** The system's text size setting, as a factor. */
+export const FontScaleContext = createContext(1);
+
 /** Returns a hook that yields `createStyles` evaluated for the current colour scheme. */
 export function createThemedStyles<Styles>(
   createStyles: (colors: ThemeColors) => Styles,

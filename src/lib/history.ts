@@ -1,4 +1,4 @@
-export const HISTORY_LIMIT = 100;
+const HISTORY_LIMIT = 100;
 
 /** Undo and redo stacks of immutable snapshots. */
 export interface History<Snapshot> {

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { ThemePreference } from '@/constants/preferences';
+
 import type { AdsService } from './ads';
 import type { BillingService } from './billing';
 import type { DatabaseService } from './database';
@@ -22,6 +24,8 @@ export interface Services {
   photos: PhotosService;
   printing: PrintingService;
   DateInput: ComponentType<DateInputProps>;
+  /** Applies the theme to the keyboard, dialogs and system bars. */
+  setNativeTheme?: (theme: ThemePreference) => void;
   ads?: AdsService;
   billing?: BillingService;
 }

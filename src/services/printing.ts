@@ -1,6 +1,11 @@
 import type { Size } from '@/lib/geometry';
 
+/** In points. */
+export interface Paper extends Size {
+  margin: number;
+}
+
 export interface PrintingService {
-  /** `paper` is in points. Resolves also if the print dialog was cancelled. */
-  printHtml(html: string, paper: Size): Promise<void>;
+  /** Resolves also if the print dialog was cancelled. */
+  printHtml(html: string, paper: Paper): Promise<void>;
 }

@@ -60,6 +60,22 @@ test('"Played as planned" gives a score-only game the minutes of its plan', asyn
   await expectTexts(page, { 'minutes-2': plannedMinutes });
 });
 
+test('the bench lists the most overdue player first', async ({ page }) => {
+  await tapEach(
+    page,
+    'back',
+    'tab-lineup',
+    'lineup-auto',
+    'tab-schedule',
+    'event-row',
+    'start-live',
+    'clock-toggle',
+  );
+  await setDeviceTime(page, 120);
+  await tapEach(page, 'open-subs', 'placed-2', 'bench-12');
+  await expect(findAll(page, /^bench-/).last()).toHaveText(/^2 .*2 min$/);
+});
+
 test('an absent player leaves the picker and returns with one tap', async ({ page }) => {
   await tapEach(page, 'game-attendance', 'attendance-8', 'back', 'start-live', 'record-goal');
   await expect(findAll(page, /^pick-\d/)).toHaveCount(18);

@@ -87,6 +87,12 @@ test.each(Object.values(ROUTES))('%s renders', async (url, testId) => {
   expect(await waitForElement(testId)).toBeOnTheScreen();
 });
 
+test('the mode toggle does not grow, which in Yoga would leave the title no width', async () => {
+  const connection = await openPopulatedConnection();
+  renderApp(async () => connection);
+  expect(await waitForElement('mode-men')).not.toHaveStyle({ flexGrow: 1 });
+});
+
 test('a fresh install opens setup', async () => {
   const connection = await openTestConnection();
   renderApp(async () => connection);

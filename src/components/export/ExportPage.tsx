@@ -101,6 +101,7 @@ export function ExportPage({ title, fileTitle, kind, renderImage }: ExportPagePr
         }
       >
         <View
+          accessible
           role="img"
           aria-label={t('export.preview')}
           style={[layout.center, { height: previewHeight }]}

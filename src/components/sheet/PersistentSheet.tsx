@@ -12,8 +12,8 @@ interface PersistentSheetProps extends SheetProps {
 }
 
 /**
- * A sheet over `children` whose `page` stays mounted while it is closed. Opening it mounts nothing
- * and presents no native modal, which suits a sheet that opens hundreds of times in a game.
+ * A sheet over `children` whose `page` stays mounted while it is closed. Opening it needs no React
+ * mount and no native modal, which suits a sheet that opens hundreds of times in a game.
  */
 export function PersistentSheet({
   isOpen,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { RuleViolationError } from '@/lacrosse/rule-violation';
 
-import { boards, events, games, lineups, players, teams } from '../schema';
+import { boards, events, games, lineups, players, seasons, teams } from '../schema';
 import { getColumnSchema } from './column-schemas';
 import {
   BACKUP_FORMAT,
@@ -64,6 +64,11 @@ function hasValidReferences(backup: Backup, { table }: BackupTable): boolean {
   });
 }
 
+function hasSeasonForEveryTeam(backup: Backup): boolean {
+  const teamIds = listColumnValues(backup, seasons.teamId);
+  return listColumnValues(backup, teams.id).every((id) => teamIds.includes(id));
+}
+
 /** Validates every value and foreign key of a backup file, or throws a violation naming the cause. */
 export function parseBackup(text: string): Backup {
   const json = parseJson(text);
@@ -74,7 +79,8 @@ export function parseBackup(text: string): Backup {
   const isValid =
     bodySchema.safeParse(json).success &&
     BACKUP_TABLES.every((table) => hasValidRows(backup.tables[table.name], table)) &&
-    BACKUP_TABLES.every((table) => hasValidReferences(backup, table));
+    BACKUP_TABLES.every((table) => hasValidReferences(backup, table)) &&
+    hasSeasonForEveryTeam(backup);
   if (!isValid) throw new RuleViolationError('damagedBackup');
   return backup;
 }

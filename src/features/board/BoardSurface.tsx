@@ -122,6 +122,7 @@ export function BoardSurface({
     <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
       <View
         collapsable={false}
+        accessible
         role="img"
         aria-label={t('board.itemCount', { count: board.items.length })}
         testID="board-surface"

@@ -73,6 +73,7 @@ export function LineupScreen(): ReactElement {
           value={team.mode}
           onChange={setMode}
           getLabel={(mode) => t(`modes.${mode}`)}
+          isCompact
           testID="mode"
         />
       }

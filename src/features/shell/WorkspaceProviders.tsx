@@ -2,13 +2,14 @@ import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router'
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/colors';
+import { useServices } from '@/hooks/use-services';
 import { SettingsContext } from '@/hooks/use-settings';
 import type { Workspace } from '@/hooks/use-startup';
 import { ActiveTeamContext, TeamListContext } from '@/hooks/use-teams';
-import { ColorSchemeContext, type ColorScheme } from '@/hooks/use-theme';
+import { ColorSchemeContext, FontScaleContext, type ColorScheme } from '@/hooks/use-theme';
 
 const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: LIGHT_COLORS.surface } },
@@ -25,7 +26,10 @@ export function WorkspaceProviders({
   const { settings, teams, active } = workspace;
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = settings.theme === 'system' ? systemScheme : settings.theme;
+  const { fontScale } = useWindowDimensions();
+  const { setNativeTheme } = useServices();
   useEffect(() => void hideAsync(), []);
+  useEffect(() => setNativeTheme?.(settings.theme), [setNativeTheme, settings.theme]);
 
   return (
     <ColorSchemeContext value={scheme}>
@@ -34,7 +38,9 @@ export function WorkspaceProviders({
       <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
         <SettingsContext value={settings}>
           <TeamListContext value={teams}>
-            <ActiveTeamContext value={active}>{children}</ActiveTeamContext>
+            <ActiveTeamContext value={active}>
+              <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+            </ActiveTeamContext>
           </TeamListContext>
         </SettingsContext>
       </ThemeProvider>

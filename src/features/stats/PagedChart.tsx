@@ -15,8 +15,8 @@ import { formatDate } from '@/i18n/labels';
 import type { GameHeading } from '@/lacrosse/season';
 import { parseStartAt } from '@/lib/dates';
 
-export const CHART_PLOT_HEIGHT = 120;
-export const CHART_AXIS_WIDTH = 24;
+const CHART_PLOT_HEIGHT = 120;
+const CHART_AXIS_WIDTH = 24;
 const CHART_HEIGHT = CHART_PLOT_HEIGHT + 38;
 const GAMES_PER_PAGE = 8;
 
@@ -82,6 +82,7 @@ export function PagedChart<Game extends GameHeading>({
   return (
     <View>
       <View
+        accessible
         role="img"
         aria-label={visible
           .map((game) => `${formatDay(game)} ${game.opponent} ${describeValue(game)}`)

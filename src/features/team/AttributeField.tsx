@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from '@/components/AlertText';
 import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layout-styles';
 import { Input } from '@/components/TextField';
@@ -59,11 +60,7 @@ export function AttributeField({ attribute, text, onChange }: AttributeFieldProp
           style={styles.input}
         />
       </View>
-      {error && (
-        <AppText variant="detail" color="negative" role="alert">
-          {error}
-        </AppText>
-      )}
+      {error && <AlertText>{error}</AlertText>}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { Screen } from '@/components/Screen';
 import { ConfirmPage, Sheet, useCloseSheet } from '@/components/sheet';
 import { goBack } from '@/hooks/navigation';
+import { clearUndoStacks } from '@/hooks/use-game-log';
 import { useAllPlayers, useHasGameHistory, useRemovePlayer } from '@/hooks/use-players';
 import { useTeam } from '@/hooks/use-teams';
 import { describePositions } from '@/i18n/labels';
@@ -100,6 +101,8 @@ function RemovePlayerPage({ player }: { player: Player }): ReactNode {
   const closeSheet = useCloseSheet();
 
   function handleRemoved(): void {
+    // An undo could otherwise restore an event of the deleted player.
+    clearUndoStacks();
     closeSheet();
     goBack();
   }

@@ -52,7 +52,7 @@ export function UniformScreen(): ReactElement {
       title={t('uniform.title')}
       body="form"
       banner={
-        <View role="img" aria-label={t('uniform.preview')} style={styles.preview}>
+        <View accessible role="img" aria-label={t('uniform.preview')} style={styles.preview}>
           <Jersey uniform={draft} size={132} label={PREVIEW_NUMBER} />
         </View>
       }

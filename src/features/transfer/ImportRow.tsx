@@ -7,17 +7,15 @@ import { Row, type RowProps } from '@/components/Row';
 import { joinDetails } from '@/lib/text';
 
 interface ImportRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading'> {
-  index: number;
   /** What the coach should check. */
   warning: string;
   isSelected: boolean;
   disabled?: boolean;
-  onToggle: (index: number) => void;
-  onEdit: (index: number) => void;
+  onToggle: () => void;
+  onEdit: () => void;
 }
 
 export function ImportRow({
-  index,
   warning,
   isSelected,
   disabled,
@@ -33,7 +31,7 @@ export function ImportRow({
       isChecked={isSelected}
       color={isSelected ? 'ink' : 'inkMuted'}
       disabled={disabled}
-      onPress={() => onToggle(index)}
+      onPress={onToggle}
       testID="import-row"
       action={
         <IconButton
@@ -41,7 +39,7 @@ export function ImportRow({
           variant="plain"
           label={joinDetails(t('common.edit'), props.title)}
           disabled={disabled}
-          onPress={() => onEdit(index)}
+          onPress={onEdit}
           testID="import-edit"
         />
       }

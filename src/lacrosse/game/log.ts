@@ -49,10 +49,7 @@ export function sortLog(events: MatchEvent[]): MatchEvent[] {
   );
 }
 
-export function validateAssist(
-  assist: MatchEventDraft,
-  events: MatchEventDraft[],
-): RuleCode | null {
+function validateAssist(assist: MatchEventDraft, events: MatchEventDraft[]): RuleCode | null {
   const goal = findById(events, assist.goalId);
   const isDuplicate = events.some(
     (other) => other.goalId === assist.goalId && other.id !== assist.id,

@@ -137,7 +137,7 @@ export function expandPlan(
   return { starters: fields[0], substitutions };
 }
 
-export function getPlayedShare(time: PlayingTime | undefined): number {
+function getPlayedShare(time: PlayingTime | undefined): number {
   return time && time.presentMs > 0 ? time.playedMs / time.presentMs : 0;
 }
 

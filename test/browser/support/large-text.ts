@@ -1,7 +1,7 @@
 /**
- * Scales text as a phone's font setting does. A browser ignores `allowFontScaling` and
- * `maxFontSizeMultiplier`, so they are read from each Text's React props. Returns a handle to the
- * function that restores the original sizes.
+ * Scales text as a phone's font setting does. A browser has no such setting, so each AppText's
+ * `maxFontSizeMultiplier` is read from its React props. Returns a handle to the function that
+ * restores the original sizes.
  */
 export function scaleText(page, fontScale) {
   return page.evaluateHandle((scale) => {
@@ -9,14 +9,15 @@ export function scaleText(page, fontScale) {
       (element) => {
         let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
         while (!fiber.type?.render) fiber = fiber.return;
-        const { allowFontScaling = true, maxFontSizeMultiplier = scale } = fiber.memoizedProps;
+        const isAppText = 'lineBreakStrategyIOS' in fiber.memoizedProps;
+        const { maxFontSizeMultiplier = scale } = fiber.return.memoizedProps;
         const { fontSize, lineHeight } = getComputedStyle(element);
         return {
           element,
           fontSize,
           lineHeight,
           cssText: element.style.cssText,
-          factor: allowFontScaling ? Math.min(scale, maxFontSizeMultiplier) : 1,
+          factor: isAppText ? Math.min(scale, maxFontSizeMultiplier) : 1,
         };
       },
     );

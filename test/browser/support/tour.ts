@@ -19,7 +19,7 @@ const restoreOwnBackup = async (page) =>
 export const TOURS = {
   empty: [
     ['setup'],
-    ['team-empty', fillWith({ 'setup-name': 'Herons' }), 'setup-done'],
+    ['team-empty', fillWith({ 'setup-name': 'Herons' }), 'setup-done', 'tab-team'],
     ['lineup-empty', 'tab-lineup'],
     ['lineups-empty', 'lineup-saved'],
     ['board-empty', 'sheet-close', 'tab-board'],

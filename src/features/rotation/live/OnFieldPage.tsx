@@ -29,6 +29,7 @@ import {
 import { listBenchPlayers, movePlayer } from '@/lacrosse/lineup';
 import { shortenName } from '@/lacrosse/names';
 import type { Player, PlayerDraft } from '@/lacrosse/roster';
+import { sortByOverdue } from '@/lacrosse/rotation';
 import { findById } from '@/lib/collections';
 import { joinDetails } from '@/lib/text';
 
@@ -112,7 +113,7 @@ export function OnFieldPage({
 
         <ScrollView tabIndex={0} style={styles.bench} contentContainerStyle={styles.benchContent}>
           <SectionLabel text={t('lineup.bench')} />
-          {bench.map((player) => (
+          {sortByOverdue(bench, times).map((player) => (
             <BenchEntry
               key={player.id}
               player={player}

@@ -90,7 +90,6 @@ export function CalendarPreviewList({
           const { event, status, isSelected } = row;
           return (
             <ImportRow
-              index={index}
               title={getEventTitle(t, event)}
               subtitle={joinDetails(
                 status !== 'unclassified' && t(`eventTypes.${event.type}`),
@@ -104,7 +103,7 @@ export function CalendarPreviewList({
               isSelected={isSelected}
               disabled={status === 'played'}
               onToggle={() => replaceRow(index, { ...row, isSelected: !isSelected })}
-              onEdit={setEditedIndex}
+              onEdit={() => setEditedIndex(index)}
             />
           );
         }}

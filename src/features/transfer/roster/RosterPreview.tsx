@@ -109,7 +109,6 @@ export function RosterPreview({
         }
         renderItem={({ item: { player, notes, isSelected, sourceNumber }, index }) => (
           <ImportRow
-            index={index}
             leading={<NumberCircle value={isSelected ? player.number : (sourceNumber ?? '–')} />}
             title={player.name || '—'}
             subtitle={isSelected ? describePositions(t, player) : undefined}
@@ -117,7 +116,7 @@ export function RosterPreview({
               ...notes.map((note) => t(`rosterImport.notes.${note}`, { number: sourceNumber })),
             )}
             isSelected={isSelected}
-            onToggle={toggleRow}
+            onToggle={() => toggleRow(index)}
             onEdit={() => setPage({ index })}
           />
         )}
