@@ -51,6 +51,7 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'test-results/'] },
   expoConfig,
   {
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'import/order': [
         'error',

@@ -1,4 +1,5 @@
 import { enableScreens } from 'react-native-screens';
+
 import { i18n } from '@/i18n';
 import type { ProductId, PurchaseResult, Services } from '@/services';
 

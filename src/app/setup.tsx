@@ -1,1 +1,8 @@
-export { SetupScreen as default } from '@/features/setup';
+import type { ReactElement } from 'react';
+
+import { SetupScreen } from '@/features/setup';
+import { RestoreLink } from '@/features/transfer';
+
+export default function SetupRoute(): ReactElement {
+  return <SetupScreen restoreLink={<RestoreLink />} />;
+}

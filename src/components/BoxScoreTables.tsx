@@ -81,8 +81,13 @@ export function BoxScoreTables({
   ]
     .filter(({ statColumns }) => statColumns.length > 0)
     .map(({ statColumns, entries }) => {
+      // Over a season, goals of score-only results would distort the team's save rate.
+      const hidesCell = (line: StatLine, column: StatColumn): boolean =>
+        column === 'saveRate' &&
+        gameCountByPlayer !== undefined &&
+        (line === boxScore.total || line === boxScore.unattributed);
       const formatLine = (line: StatLine): string[] =>
-        statColumns.map((column: StatColumn) => formatStat(line, column));
+        statColumns.map((column) => (hidesCell(line, column) ? '—' : formatStat(line, column)));
       const hasTeamRow = formatLine(teamEntry.line).join() !== formatLine(EMPTY_STAT_LINE).join();
       return {
         columns: [

@@ -32,11 +32,7 @@ export function Button({
   const [background, foreground] = COLORS_BY_VARIANT[variant];
   const backgroundColor = useColors()[background];
   return (
-    <Touchable
-      onPress={() => onPress()}
-      style={[styles.button, { backgroundColor }, style]}
-      {...props}
-    >
+    <Touchable onPress={onPress} style={[styles.button, { backgroundColor }, style]} {...props}>
       {icon && <Icon name={icon} size={18} color={foreground} />}
       <AppText variant="strong" color={foreground} isCentered style={styles.label}>
         {label}

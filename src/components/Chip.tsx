@@ -9,7 +9,10 @@ import { Icon, type IconName } from './Icon';
 import { layout } from './layout-styles';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps extends Pick<TouchableProps, 'disabled' | 'testID' | 'style' | 'aria-label'> {
+interface ChipProps extends Pick<
+  TouchableProps,
+  'disabled' | 'isRepeatable' | 'testID' | 'style' | 'aria-label'
+> {
   label: string;
   onPress: () => void;
   icon?: IconName;
@@ -32,7 +35,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, isSelected && styles.selected, style]}
       {...props}
     >

@@ -7,7 +7,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface IconButtonProps extends Pick<TouchableProps, 'disabled' | 'testID'> {
+interface IconButtonProps extends Pick<TouchableProps, 'disabled' | 'isRepeatable' | 'testID'> {
   icon: IconName;
   label: string;
   onPress: () => void;
@@ -25,7 +25,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant]]}
       {...props}
     >

@@ -81,7 +81,7 @@ export function Row({
         <Touchable
           role={role}
           aria-checked={isChecked}
-          onPress={() => onPress()}
+          onPress={onPress}
           disabled={disabled}
           testID={testID}
           style={styles.content}

@@ -41,6 +41,7 @@ export function Stepper({ label, value, min, max, onChange, testID }: StepperPro
         {label}
       </AppText>
       <IconButton
+        isRepeatable
         icon="remove"
         label={t('common.decrease', { label })}
         disabled={value <= min}
@@ -58,6 +59,7 @@ export function Stepper({ label, value, min, max, onChange, testID }: StepperPro
         style={styles.input}
       />
       <IconButton
+        isRepeatable
         icon="add"
         label={t('common.increase', { label })}
         disabled={value >= max}

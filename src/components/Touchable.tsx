@@ -7,16 +7,34 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+import { consumeSecondTap, trackTouchEnd, trackTouchStart } from './double-tap';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  /** For a control that is meant to be tapped in quick succession. Others ignore a double tap. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A button with pressed and disabled feedback, and no appearance of its own. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  onPress,
+  isRepeatable,
+  style,
+  disabled,
+  ...props
+}: TouchableProps): ReactElement {
+  function handlePress(): void {
+    if (!consumeSecondTap() || isRepeatable) onPress();
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={handlePress}
+      onTouchStart={trackTouchStart}
+      onTouchEnd={trackTouchEnd}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

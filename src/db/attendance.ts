@@ -1,9 +1,10 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { readClock, type Attendance } from '@/lacrosse/game';
-import { movePlayer } from '@/lacrosse/lineup';
+import { findSlotKey } from '@/lacrosse/lineup';
 import { getTeamTiming } from '@/lacrosse/team';
 
+import { addAppearances } from './appearances';
 import type { Session, WriteContext } from './connection';
 import { assertModeUnlocked } from './mode-lock';
 import { upsertRows } from './rows';
@@ -13,22 +14,16 @@ export async function listAttendance(session: Session, eventId: string): Promise
   return session.select().from(attendance).where(eq(attendance.eventId, eventId));
 }
 
-type GameRow = typeof games.$inferSelect;
-
-async function removeFromStarters(
+async function removeUnratedAppearance(
   session: Session,
-  game: GameRow,
+  gameId: string,
   playerId: string,
 ): Promise<void> {
-  await session
-    .update(games)
-    .set({ starters: movePlayer(game.starters, playerId, null) })
-    .where(eq(games.id, game.id));
   await session
     .delete(appearances)
     .where(
       and(
-        eq(appearances.gameId, game.id),
+        eq(appearances.gameId, gameId),
         eq(appearances.playerId, playerId),
         isNull(appearances.rating),
       ),
@@ -38,16 +33,19 @@ async function removeFromStarters(
 /** Returns `entry`, with the current time as its arrival if the player joins a live game. */
 async function updateStartedGame(
   session: Session,
-  game: GameRow,
+  game: typeof games.$inferSelect,
   entry: Attendance,
   now: Date,
 ): Promise<Attendance> {
+  const { playerId, absent } = entry;
   await assertModeUnlocked(session, game.id);
-  if (entry.absent) await removeFromStarters(session, game, entry.playerId);
-  if (entry.absent || game.squad.includes(entry.playerId)) return entry;
+  if (absent) await removeUnratedAppearance(session, game.id, playerId);
+  else if (findSlotKey(game.starters, playerId)) await addAppearances(session, game.id, [playerId]);
+  if (absent || game.squad.includes(playerId)) return entry;
+
   await session
     .update(games)
-    .set({ squad: [...game.squad, entry.playerId] })
+    .set({ squad: [...game.squad, playerId] })
     .where(eq(games.id, game.id));
   if (game.status === 'final') return entry;
   return {

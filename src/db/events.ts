@@ -88,6 +88,7 @@ async function writeEvents(session: Session, teamId: string, rows: EventRow[]): 
     seriesId: null,
     sourceUid: null,
     sourceOccurrence: '',
+    sourceDetails: null,
     ...row,
     teamId,
     opponent: row.type === 'game' ? parseOptionalText(row.opponent, MAX_LINE_LENGTH) : '',
@@ -206,7 +207,7 @@ export interface CalendarImport {
   droppedIds: string[];
 }
 
-/** Inserts new events and updates known ones by UID. Played games and existing notes are kept. */
+/** Inserts new events and updates known ones by UID. A played game is never changed. */
 export async function importEvents(
   session: Session,
   teamId: string,
@@ -218,20 +219,7 @@ export async function importEvents(
   const rows = calendar.events.flatMap((imported, index): EventRow[] => {
     const match = findMatch(imported);
     if (!match) return [{ ...imported, id: `${id}-${index}` }];
-    if (isPlayed(match)) return [];
-    const { type, startAt, opponent, title, location, cancelled } = imported;
-    return [
-      {
-        ...match,
-        type,
-        startAt,
-        opponent,
-        title,
-        cancelled,
-        location: location || match.location,
-        notes: match.notes || imported.notes,
-      },
-    ];
+    return isPlayed(match) ? [] : [{ ...match, ...imported }];
   });
   const dropped = stored.filter(
     (entry) => calendar.droppedIds.includes(entry.id) && !isPlayed(entry),

@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit/array';
 
 import { isSameVariant, resolveVariant } from '@/lacrosse/formats';
 import {
+  excludeAbsentStarters,
   getAttendance,
   isPresentAt,
   OPENING_STAMP,
@@ -11,8 +12,8 @@ import {
 } from '@/lacrosse/game';
 import {
   changeFormation,
-  filterAssignments,
   listBuiltInFormations,
+  selectStarters,
   type Lineup,
 } from '@/lacrosse/lineup';
 import {
@@ -103,13 +104,13 @@ async function projectGameStart(
   const expected = players
     .map(({ id }) => getAttendance(record.attendance, id))
     .filter(({ absent }) => !absent);
-  const presentIds = expected
-    .filter((entry) => isPresentAt(entry, OPENING_STAMP))
-    .map(({ playerId }) => playerId);
-  const starters = filterAssignments(
-    plan ? assignShift(game.slots, plan.shifts[0], lineup.assignments) : lineup.assignments,
-    presentIds,
+  const assignments = plan
+    ? assignShift(game.slots, plan.shifts[0], lineup.assignments)
+    : lineup.assignments;
+  const present = players.filter(({ id }) =>
+    isPresentAt(getAttendance(record.attendance, id), OPENING_STAMP),
   );
+  const starters = selectStarters({ ...lineup, assignments }, present);
   const squad = uniq([
     ...game.slots.flatMap(({ key }) => starters[key] ?? []),
     ...expected.map(({ playerId }) => playerId),
@@ -130,7 +131,8 @@ export async function findGameRecord(
     log: await readLog(session, gameId),
     attendance: await listAttendance(session, gameId),
   };
-  return record.game.status === 'scheduled' ? projectGameStart(session, record, team) : record;
+  if (record.game.status === 'scheduled') return projectGameStart(session, record, team);
+  return { ...record, game: excludeAbsentStarters(record.game, record.attendance) };
 }
 
 export async function readGameRecord(

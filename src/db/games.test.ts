@@ -24,7 +24,7 @@ import {
   saveEvents,
 } from '@test/support/database';
 
-import { saveGameReview } from './appearances';
+import { listAppearances, saveGameReview } from './appearances';
 import { saveAttendance } from './attendance';
 import { deleteEvent } from './events';
 import { findLiveGame, readGameRecord } from './game-records';
@@ -39,6 +39,10 @@ async function openLiveGame() {
   await addGame(run, 'game');
   await run(startGame, 'team', 'game');
   return run;
+}
+
+function setAbsent(run, playerId, absent) {
+  return run(saveAttendance, 'game', { ...createFullAttendance(playerId), absent }, buildContext());
 }
 
 const GOAL = buildEvent('goal', 'goal', 'p7');
@@ -106,14 +110,26 @@ test('an absent player is neither a starter nor in the squad', async () => {
   const { run } = await openTestDatabase();
   await fillLineup(run);
   await addGame(run, 'game');
-  await run(
-    saveAttendance,
-    'game',
-    { ...createFullAttendance('p1'), absent: true },
-    buildContext(),
-  );
+  await setAbsent(run, 'p1', true);
   const { game } = await run(readGameRecord, 'team', 'game');
   expect([...listAssignedIds(game.starters), ...game.squad]).not.toContain('p1');
+});
+
+test('the spare goalie starts when the goalie is absent', async () => {
+  const { run } = await openTestDatabase('GDDDMMMAAAG');
+  await fillLineup(run);
+  await addGame(run, 'game');
+  await setAbsent(run, 'p1', true);
+  expect((await run(readGameRecord, 'team', 'game')).game.starters.G1).toBe('p11');
+});
+
+test('marking a starter absent during a game and present again loses nothing', async () => {
+  const run = await openLiveGame();
+  await setAbsent(run, 'p1', true);
+  expect((await run(readGameRecord, 'team', 'game')).game.starters.G1).toBeUndefined();
+  await setAbsent(run, 'p1', false);
+  expect((await run(readGameRecord, 'team', 'game')).game.starters.G1).toBe('p1');
+  expect(await run(listAppearances, 'game')).toHaveLength(10);
 });
 
 test('a score-only result is stored as goals with no player or time', async () => {

@@ -1,7 +1,12 @@
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 
-import { hasPlayingTime, measurePlayingTime, sortLog } from '@/lacrosse/game';
+import {
+  excludeAbsentStarters,
+  hasPlayingTime,
+  measurePlayingTime,
+  sortLog,
+} from '@/lacrosse/game';
 import type { Player } from '@/lacrosse/roster';
 import { sortByStart } from '@/lacrosse/schedule';
 import {
@@ -39,11 +44,15 @@ export async function listPlayingTime(
   const attendanceByGame = groupBy(entries, (entry) => entry.eventId);
 
   return sortByStart(rows).flatMap(({ stored, ...heading }) => {
-    const game = { ...stored, timing: getTeamTiming(stored) };
+    const gameAttendance = attendanceByGame[stored.id] ?? [];
+    const game = excludeAbsentStarters(
+      { ...stored, timing: getTeamTiming(stored) },
+      gameAttendance,
+    );
     const history = {
       game,
       log: sortLog(logByGame[game.id] ?? []),
-      attendance: attendanceByGame[game.id] ?? [],
+      attendance: gameAttendance,
     };
     return hasPlayingTime(history) ? { ...heading, times: measurePlayingTime(history, game) } : [];
   });

@@ -1,4 +1,5 @@
 import { Appearance } from 'react-native';
+
 import type { Services } from '@/services';
 
 import { deviceDatabase } from './database';

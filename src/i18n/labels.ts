@@ -67,9 +67,8 @@ export function getGameTitle(t: TFunction, opponent: string): string {
 }
 
 export function getEventTitle(t: TFunction, event: EventDetails): string {
-  return event.type === 'game'
-    ? getGameTitle(t, event.opponent)
-    : event.title || t('eventTypes.training');
+  if (event.type === 'game' && event.opponent) return getGameTitle(t, event.opponent);
+  return event.title || t(`eventTypes.${event.type}`);
 }
 
 export function getPeriodLabel(t: TFunction, { periodCount }: Timing, period: number): string {

@@ -12,7 +12,7 @@ export interface EventDetails {
   startAt: StartAt;
   /** Empty for a training, and for a game whose opponent is not named yet. */
   opponent: string;
-  /** Optional name of a training. */
+  /** Names a training, or an imported game that has no opponent. */
   title: string;
   location: string;
   notes: string;
@@ -31,6 +31,8 @@ export interface ScheduleEvent extends EventDetails {
   sourceUid: string | null;
   /** The original date of an imported occurrence. Empty if the source event does not repeat. */
   sourceOccurrence: string;
+  /** What the file said at the last import. */
+  sourceDetails: EventDetails | null;
 }
 
 export interface ScheduleEntry extends ScheduleEvent {
@@ -41,6 +43,7 @@ export interface ScheduleEntry extends ScheduleEvent {
 export interface ImportedEvent extends EventDetails {
   sourceUid: string;
   sourceOccurrence: string;
+  sourceDetails: EventDetails;
 }
 
 export function createEventDetails(type: EventType, startAt: StartAt): EventDetails {

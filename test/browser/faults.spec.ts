@@ -7,6 +7,7 @@ import {
   fillFields,
   findAll,
   findFirst,
+  getPoint,
   tapEach,
   uploadFile,
 } from './support/actions';
@@ -118,7 +119,7 @@ for (const [fault, submit] of Object.entries({
         ['event-row', 'game-attendance', 'attendance-3'],
         ['back', 'plan-rotation', 'plan-save'],
         ['start-live'],
-        ['period-next'],
+
         ['record-goal', 'pick-2'],
         ['sheet-close', 'quick-oppgoal'],
         ['end-game', 'confirm'],
@@ -130,7 +131,7 @@ for (const [fault, submit] of Object.entries({
       }
       await expectTexts(page, {
         'game-score': '1–1',
-        'period-us-2': '1',
+
         'rating-1': '8',
         'event-count': '2 events',
       });
@@ -153,3 +154,42 @@ for (const [fault, submit] of Object.entries({
     });
   });
 }
+
+/** Two finger taps 120 ms apart by their own timestamps, however slowly they are delivered. */
+async function doubleTap(page, testId, secondTestId = testId) {
+  const session = await page.context().newCDPSession(page);
+  const point = await getPoint(findFirst(page, testId), 0.8, 0.7);
+  const startSeconds = Date.now() / 1000;
+  async function sendTap(offsetSeconds) {
+    const timestamp = startSeconds + offsetSeconds;
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [point],
+      timestamp,
+    });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: timestamp + 0.05,
+    });
+  }
+  await sendTap(0);
+  await findFirst(page, secondTestId).waitFor();
+  await sendTap(0.17);
+  await waitForStableDom(page);
+}
+
+test('the second tap of a double tap does not confirm a deletion', async ({ page }) => {
+  await setUpTeam(page);
+  await tapEach(page, 'tab-lineup', 'lineup-save', 'name-save', 'lineup-saved', 'saved-options');
+  await doubleTap(page, 'saved-delete', 'confirm');
+  await tapEach(page, 'cancel');
+  await expect(findAll(page, 'saved-row')).toHaveCount(1);
+});
+
+test('a double tap advances one period', async ({ page }) => {
+  await setUpTeam(page);
+  await tapEach(page, 'tab-schedule', 'play-now');
+  await doubleTap(page, 'period-next');
+  await expectTexts(page, { period: 'Q2' });
+});

@@ -82,13 +82,10 @@ test('a backup brings everything back after deleting all data, and the restore c
   await expect(findFirst(page, 'confirm')).toBeDisabled();
   await fillFields(page, { 'delete-all-input': 'DELETE' });
   await tapEach(page, 'confirm');
-  await fillFields(page, { 'setup-name': 'New phone' });
-  await tapEach(page, 'setup-done', 'open-settings');
-
-  await uploadFile(page, 'backup-restore', backup);
+  await uploadFile(page, 'setup-restore', backup);
   await expectTexts(page, { 'count-players': '3', 'count-results': '1' });
-  await tapEach(page, 'confirm', 'back', 'tab-stats');
+  await tapEach(page, 'confirm', 'tab-stats');
   await expectTexts(page, { 'stat-for': '3' });
-  await tapEach(page, 'tab-team', 'open-settings', 'backup-undo', 'confirm', 'back');
-  await expectTexts(page, { 'open-teams': /New phone/ });
+  await tapEach(page, 'tab-team', 'open-settings', 'backup-undo', 'confirm');
+  await expect(findFirst(page, 'setup-name')).toBeVisible();
 });

@@ -7,3 +7,14 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,
 }));
+
+// The Android date and time dialogs require their native modules on import.
+const { NativeModules } = require('react-native');
+
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+])
+  NativeModules[name] = {};

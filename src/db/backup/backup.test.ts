@@ -66,6 +66,7 @@ test('backup then restore reproduces every table', () => {
         buildBoard('extra', [createPiece('text', { x, y: x }, { kind: 'text', label })]),
         buildContext(),
       );
+      await source.run(updateSettings, { lastBackupAt: NOW.toISOString() });
       const target = await openTestDatabase();
       await target.run(restoreBackup, parseBackup(await source.run(createBackup, NOW)), NOW);
       expect(await dumpTables(target.connection)).toEqual(await dumpTables(source.connection));

@@ -13,6 +13,7 @@ import { MAX_PERIOD_COUNT, ROLES, type Timing } from '@/lacrosse/formats';
 import { PENALTY_TYPES, type Penalty, type Stamp } from '@/lacrosse/game';
 import type { Slot } from '@/lacrosse/lineup';
 import type { PlanPin, Shift } from '@/lacrosse/rotation';
+import { EVENT_TYPES, type EventDetails } from '@/lacrosse/schedule';
 
 const MAX_PERIOD = 1000;
 
@@ -21,6 +22,7 @@ const color = z.string().regex(/^#[0-9a-f]{6}$/i);
 const naturalNumber = z.int().nonnegative();
 const period = z.int().min(1).max(MAX_PERIOD);
 const instant = z.iso.datetime();
+const startAt = z.union([instant, z.iso.date()]);
 const coordinate = z.number().min(-2).max(3);
 const point = z.object({ x: coordinate, y: coordinate });
 const optionalId = z.string().nullable();
@@ -53,7 +55,17 @@ const SCHEMAS_BY_NAME: Partial<Record<string, z.ZodType>> = {
   updatedAt: instant,
   archivedAt: instant,
   lastBackupAt: instant,
-  startAt: z.union([instant, z.iso.date()]),
+  startAt,
+  sourceDetails: z.object({
+    type: z.enum(EVENT_TYPES),
+    startAt,
+    opponent: z.string(),
+    title: z.string(),
+    location: z.string(),
+    notes: z.string(),
+    cancelled: z.boolean(),
+    scrimmage: z.boolean(),
+  }) satisfies z.ZodType<EventDetails>,
   period,
   primary: color,
   secondary: color,

@@ -7,6 +7,7 @@ import type { Session } from '../connection';
 import { replaceAllData } from '../reset';
 import { requireRow } from '../rows';
 import { restorePoints } from '../schema';
+import { updateSettings } from '../settings';
 import { createBackup } from './create';
 import {
   BACKUP_TABLES,
@@ -64,6 +65,7 @@ export async function restoreBackup(
 ): Promise<void> {
   const replaced = await createBackup(session, now);
   await loadBackup(session, backup, onProgress);
+  await updateSettings(session, { lastBackupAt: backup.createdAt });
   await session.insert(restorePoints).values({ createdAt: now.toISOString(), backup: replaced });
 }
 

@@ -151,6 +151,7 @@ CREATE TABLE `events` (
 	`seriesId` text,
 	`sourceUid` text,
 	`sourceOccurrence` text DEFAULT '' NOT NULL,
+	`sourceDetails` text,
 	FOREIGN KEY (`teamId`) REFERENCES `teams`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`seasonId`) REFERENCES `seasons`(`id`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "type_enum" CHECK("type" in ('game', 'training'))

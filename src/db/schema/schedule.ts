@@ -1,7 +1,7 @@
 import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Stamp } from '@/lacrosse/game';
-import { EVENT_TYPES } from '@/lacrosse/schedule';
+import { EVENT_TYPES, type EventDetails } from '@/lacrosse/schedule';
 
 import { checkEnum, defineFlag, defineJson } from './columns';
 import { players, seasons, teams } from './team';
@@ -27,6 +27,7 @@ export const events = sqliteTable(
     seriesId: text(),
     sourceUid: text(),
     sourceOccurrence: text().notNull().default(''),
+    sourceDetails: defineJson<EventDetails>(),
   },
   (table) => [
     checkEnum(table.type),

@@ -61,6 +61,7 @@ function ToolButton({
       aria-label={joinDetails(t(`board.tools.${name}`), label)}
       disabled={disabled}
       onPress={onPress}
+      isRepeatable
       testID={`tool-${name}`}
       style={styles.button}
     >

@@ -57,12 +57,14 @@ export function ScheduleScreen(): ReactElement {
             icon="chevron-back"
             label={t('schedule.previousMonth')}
             onPress={() => selectDay(addMonths(day, -1))}
+            isRepeatable
             testID="month-previous"
           />
           <IconButton
             icon="chevron-forward"
             label={t('schedule.nextMonth')}
             onPress={() => selectDay(addMonths(day, 1))}
+            isRepeatable
             testID="month-next"
           />
           <IconButton

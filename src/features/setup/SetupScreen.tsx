@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -18,7 +18,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { TeamFields } from './TeamFields';
 import { useTeamForm } from './use-team-form';
 
-export function SetupScreen(): ReactElement {
+export function SetupScreen({ restoreLink }: { restoreLink: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -38,6 +38,7 @@ export function SetupScreen(): ReactElement {
             {t('common.appName')}
           </AppText>
           <AppText style={styles.tagline}>{t('common.tagline')}</AppText>
+          {restoreLink}
         </View>
         <View
           style={[styles.panel, layout.contentWidth, { paddingBottom: insets.bottom + SPACE.lg }]}
@@ -63,7 +64,7 @@ const useStyles = createThemedStyles((colors) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: SPACE.xs,
-      paddingBottom: SPACE.lg,
+      paddingBottom: SPACE.xs,
     },
     name: { color: FIXED_COLORS.white },
     tagline: { color: FIXED_COLORS.brandLight },

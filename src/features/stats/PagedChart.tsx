@@ -70,6 +70,7 @@ export function PagedChart<Game extends GameHeading>({
     height: CHART_PLOT_HEIGHT,
     endSpacing: 0,
     disableScroll: true,
+    showFractionalValues: false,
     yAxisLabelWidth: CHART_AXIS_WIDTH,
     yAxisThickness: 0,
     yAxisTextStyle: { ...TEXT_VARIANTS.caption, color: colors.inkMuted },
@@ -119,6 +120,7 @@ export function PagedChart<Game extends GameHeading>({
         {lastPage > 0 && (
           <>
             <IconButton
+              isRepeatable
               icon="chevron-back"
               label={t('stats.earlierGames')}
               disabled={page === lastPage}
@@ -126,6 +128,7 @@ export function PagedChart<Game extends GameHeading>({
               testID="chart-earlier"
             />
             <IconButton
+              isRepeatable
               icon="chevron-forward"
               label={t('stats.laterGames')}
               disabled={page === 0}

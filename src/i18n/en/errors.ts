@@ -34,7 +34,8 @@ export const errorsStrings = {
     notCalendar: 'That isn’t a calendar file. Choose an .ics file.',
     truncatedCalendar: 'That calendar is cut short. Download it again.',
     damagedCalendar: 'That calendar is damaged: a line or a date can’t be read.',
-    unknownTimeZone: 'That calendar uses an unknown time zone: {{value}}',
+    unknownTimeZone:
+      'That calendar uses an unknown time zone, {{value}}. Add it to your calendar app and export it from there.',
     unsupportedRepeat: 'Stickside can’t follow how this event repeats: {{value}}',
     tooManyOccurrences: 'That calendar has more than {{limit}} events.',
     noEventsFound: 'That calendar has no events.',

@@ -38,7 +38,8 @@ export const errorsStrings: Translation<typeof english.errorsStrings> = {
     notCalendar: '캘린더 파일이 아닙니다. .ics 파일을 선택해 주세요.',
     truncatedCalendar: '캘린더가 중간에 잘렸습니다. 다시 내려받아 주세요.',
     damagedCalendar: '캘린더가 손상되었습니다. 읽을 수 없는 줄이나 날짜가 있습니다.',
-    unknownTimeZone: '알 수 없는 시간대가 있습니다: {{value}}',
+    unknownTimeZone:
+      '알 수 없는 시간대({{value}})가 있습니다. 캘린더 앱에 추가한 뒤 거기서 다시 내보내 주세요.',
     unsupportedRepeat: '지원하지 않는 반복 규칙이 있습니다: {{value}}',
     tooManyOccurrences: '캘린더의 일정이 {{limit}}개를 넘습니다.',
     noEventsFound: '캘린더에 일정이 없습니다.',

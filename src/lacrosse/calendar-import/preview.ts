@@ -1,10 +1,17 @@
 import { compact } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 
 import { MAX_LINE_LENGTH, MAX_NOTES_LENGTH } from '@/constants/limits';
 import { parseStartAt, type StartAt } from '@/lib/dates';
 import { normalizeText, sliceCodePoints } from '@/lib/text';
 
-import { createImportMatcher, isPlayed, type ImportedEvent, type ScheduleEntry } from '../schedule';
+import {
+  createImportMatcher,
+  isPlayed,
+  type EventDetails,
+  type ImportedEvent,
+  type ScheduleEntry,
+} from '../schedule';
 import { classifyTitle, findRecurringSide } from './classify';
 
 export interface CalendarOccurrence {
@@ -46,7 +53,7 @@ function buildRow(occurrence: CalendarOccurrence, ourNames: string[]): CalendarR
     category,
     isRepeating: occurrenceDate !== '',
   });
-  const event: ImportedEvent = {
+  const details: EventDetails = {
     ...guesses,
     type: type ?? 'training',
     title,
@@ -54,19 +61,28 @@ function buildRow(occurrence: CalendarOccurrence, ourNames: string[]): CalendarR
     location: sliceCodePoints(normalizeText(occurrence.location), MAX_LINE_LENGTH),
     notes: sliceCodePoints(occurrence.description.normalize('NFC'), MAX_NOTES_LENGTH),
     cancelled: cancelled || occurrence.isCancelled,
+  };
+  const event = {
+    ...details,
+    sourceDetails: details,
     sourceUid: occurrence.uid,
     sourceOccurrence: occurrenceDate,
   };
   return { event, summary, status: type ? 'new' : 'unclassified', isSelected: type !== null };
 }
 
-/** The stored type wins over the guess, since the coach may have corrected it. */
+/** Applies only the fields that changed in the file, so that the coach's corrections are kept. */
 function mergeWithStored(row: CalendarRow, stored: ScheduleEntry | undefined): CalendarRow {
   if (!stored) return row;
+  const { sourceDetails } = row.event;
+  const fields = Object.keys(sourceDetails) as (keyof EventDetails)[];
+  const unchangedFields = fields.filter(
+    (field) => sourceDetails[field] === stored.sourceDetails?.[field],
+  );
+  // Our own export has no previous version, and carries no title or scrimmage flag.
   const event = {
     ...row.event,
-    type: stored.type,
-    opponent: row.event.opponent || stored.opponent,
+    ...pick(stored, stored.sourceDetails ? unchangedFields : ['title', 'scrimmage']),
   };
   return {
     ...row,

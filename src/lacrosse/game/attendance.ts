@@ -1,5 +1,6 @@
+import { filterAssignments, listAssignedIds } from '../lineup';
 import { compareStamps } from './clock';
-import type { Attendance, Stamp } from './types';
+import type { Attendance, Game, Stamp } from './types';
 
 export function createFullAttendance(playerId: string): Attendance {
   return { playerId, absent: false, arrival: null, departure: null };
@@ -19,4 +20,12 @@ export function isPresentAt({ absent, arrival, departure }: Attendance, stamp: S
 export function markPresent(entry: Attendance, now: Stamp): Attendance {
   const hasLeft = entry.departure !== null && compareStamps(entry.departure, now) <= 0;
   return hasLeft ? { ...entry, departure: null } : { ...entry, absent: false, arrival: now };
+}
+
+/** Applied on reading, never stored, so that marking a starter absent by mistake loses nothing. */
+export function excludeAbsentStarters(game: Game, attendance: Attendance[]): Game {
+  const presentIds = listAssignedIds(game.starters).filter(
+    (playerId) => !getAttendance(attendance, playerId).absent,
+  );
+  return { ...game, starters: filterAssignments(game.starters, presentIds) };
 }

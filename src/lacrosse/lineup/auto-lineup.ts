@@ -1,7 +1,7 @@
 import { partition, sortBy } from 'es-toolkit/array';
 
 import { calculateOverall, normalizeRole, type PlayerDraft } from '../roster';
-import { listBenchPlayers, type Assignments } from './assignments';
+import { filterAssignments, listBenchPlayers, type Assignments, type Lineup } from './assignments';
 import type { Formation, Slot } from './formations';
 
 /** Fills the goal, then every position match, then the remaining slots with the goal last. */
@@ -30,4 +30,22 @@ export function buildAutoAssignments(formation: Formation, players: PlayerDraft[
   }
   for (const slot of [...outfieldSlots, ...goalSlots]) fillSlot(slot, ranked);
   return assignments;
+}
+
+/** Keeps only `presentPlayers`. If that empties the goal, the best spare goalie takes it. */
+export function selectStarters(
+  { formation, assignments }: Lineup,
+  presentPlayers: PlayerDraft[],
+): Assignments {
+  const starters = filterAssignments(
+    assignments,
+    presentPlayers.map(({ id }) => id),
+  );
+  const slots = formation.slots.filter(
+    ({ key, role }) => role === 'G' && assignments[key] && !starters[key],
+  );
+  const spareGoalies = listBenchPlayers(starters, presentPlayers).filter(
+    ({ position }) => position === 'G',
+  );
+  return { ...starters, ...buildAutoAssignments({ ...formation, slots }, spareGoalies) };
 }

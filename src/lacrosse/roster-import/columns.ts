@@ -48,6 +48,7 @@ const HEADER_PATTERNS: Record<RosterField, RegExp[]> = {
     /^(player )?(jersey|uniform|shirt|uni|squad|back) ?(number|num|no|nr|#)?$|등 ?번호|배번|백넘버/,
     /(jersey|uniform|shirt) ?(number|no|#)|유니폼 ?번호/,
     /^(player )?(#|number|num)$/,
+    /^(home|away|light|dark) ?(#|no)$/,
     /^(no|nr|번호)$/,
   ],
   secondPosition: [

@@ -1,2 +1,3 @@
 export * from './columns';
 export * from './preview';
+export * from './name-text';

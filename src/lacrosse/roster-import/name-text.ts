@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit/array';
 import { normalizeText } from '@/lib/text';
 
 import type { Role } from '../formats';
-import { isPositionText, parseNumberCell, parsePositions } from './vocabulary';
+import { isPositionText, isStaffText, parseNumberCell, parsePositions } from './vocabulary';
 
 export interface ParsedName {
   name: string;
@@ -19,6 +19,9 @@ const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv)\.?$/i;
 const CAPTAIN_PATTERN = /\((c|capt\.?|(co-)?captain|부?주장)\)|[©*]/gi;
 const LEADING_NUMBER_PATTERN = /^(?:#|no\.?)?\s*(\d{1,3})(?:번|[.)-]|\s|(?=[가-힣]))\s*/i;
 const TRAILING_NUMBER_PATTERN = /(?:\s*#\s*|\s+)(\d{1,3})번?(?=\s|$)/;
+const GRADE_PATTERN =
+  /\d+ ?(학번|학년|년생|기|세)(?![가-힣])|\b\d+(st|nd|rd|th)( grade)?\b|\bgrade \d+/gi;
+const FULL_NAME_PATTERN = /\p{Lu}\S* \p{Lu}|[가-힣]{3}/u;
 const HANGUL_PATTERN = /^[가-힣]+$/;
 
 /** Korean names are written family name first, without a space. */
@@ -60,11 +63,12 @@ export function parseTypedLine(line: string): ParsedName {
   const text = normalizeText(
     line
       .replace(CONTACT_PATTERN, ',')
+      .replace(GRADE_PATTERN, '')
       .replace(CAPTAIN_PATTERN, '')
       .replace(/^\s*[-•·]\s+/, ''),
   );
-  // In a numbered list, "#7" is the jersey number and "1." is only the ordinal.
-  const entry = text.includes('#') ? text.replace(/^\d+[.)]\s*/, '') : text;
+  // If a line has a second number, a leading "1." is only its ordinal in a numbered list.
+  const entry = text.replace(/^\d+[.)]\s*(?=.*\b\d{1,2}\b)/, '');
   const numberMatch = LEADING_NUMBER_PATTERN.exec(entry) ?? TRAILING_NUMBER_PATTERN.exec(entry);
   const remainder = numberMatch ? entry.replace(numberMatch[0], ';') : entry;
   const segments = remainder
@@ -92,4 +96,19 @@ export function parseTypedLine(line: string): ParsedName {
     number: numbers[0] ?? null,
     positions: parsePositions([trailingPosition, ...segments.filter(isPositionText)].join('/')),
   };
+}
+
+/** Splits a line that lists several people, such as "Attack: Sam, Kit", into one line for each. */
+export function splitTypedLine(line: string): string[] {
+  const [, label = '', labelledText = ''] = /^([^:]{1,30}):(.+)$/.exec(line) ?? [];
+  const hasLabel = labelledText.trim() !== '' && (isPositionText(label) || isStaffText(label));
+  const entries = (hasLabel ? labelledText : line)
+    .split(/[,、]/)
+    .map(normalizeText)
+    .filter(Boolean);
+  if (hasLabel) return entries.map((entry) => `${entry}; ${label}`);
+  const isNameList = entries.every(
+    (entry) => FULL_NAME_PATTERN.test(entry) && !isPositionText(entry) && !isStaffText(entry),
+  );
+  return isNameList ? entries : [line];
 }

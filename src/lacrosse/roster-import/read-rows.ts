@@ -3,7 +3,6 @@ import { uniq } from 'es-toolkit/array';
 import { unescapeFormula } from '@/lib/formula-escape';
 import { parseInteger } from '@/lib/text';
 
-import type { Role } from '../formats';
 import { ATTRIBUTES, MAX_ATTRIBUTE, MIN_ATTRIBUTE, type Attributes } from '../roster';
 import { hasVerbatimNames, SELECTABLE_FIELDS, type RosterField, type RosterTable } from './columns';
 import { cleanName, joinNameParts, parseTypedLine, type ParsedName } from './name-text';
@@ -23,6 +22,8 @@ export interface SourceRow extends ParsedName {
 
 const TITLE_PATTERN =
   /\b(roster|team|lacrosse|lax|season|varsity|squad|players|exported|updated)\b|명단|로스터|라크로스|:$/i;
+const SECTION_PATTERN =
+  /^(players|coaches|(coaching )?staff|managers|선수|코치진?|(코칭 ?)?스태프):?$/i;
 const AFFIRMATIVE_PATTERN = /^(y|yes|true|1|x|예)$/i;
 
 function readName(table: RosterTable, readCell: (field: RosterField) => string): ParsedName {
@@ -71,19 +72,26 @@ function readRow(table: RosterTable, cells: string[]): SourceRow {
   return { name, number, positions, attributes, exclusion };
 }
 
+function isSectionHeading(text: string): boolean {
+  return text.length > 1 && (isPositionText(text) || SECTION_PATTERN.test(text));
+}
+
+/** A heading such as "Defense" or "Coaches" applies to the rows beneath it. */
 export function readRosterRows(table: RosterTable): SourceRow[] {
   const rows: SourceRow[] = [];
-  let sectionPositions: Role[] = [];
+  let heading = '';
   for (const cells of table.rows) {
-    const [onlyCell, ...otherCells] = cells.filter(Boolean);
-    // A heading such as "Defense" gives its position to the players beneath it.
-    const isHeading = otherCells.length === 0 && onlyCell?.length > 1 && isPositionText(onlyCell);
-    if (isHeading) {
-      sectionPositions = parsePositions(onlyCell);
-    } else {
-      const row = readRow(table, cells);
-      rows.push({ ...row, positions: row.positions.length > 0 ? row.positions : sectionPositions });
+    const filledCells = cells.filter(Boolean);
+    if (filledCells.length === 1 && isSectionHeading(filledCells[0])) {
+      [heading] = filledCells;
+      continue;
     }
+    const row = readRow(table, cells);
+    rows.push({
+      ...row,
+      positions: row.positions.length > 0 ? row.positions : parsePositions(heading),
+      exclusion: isStaffText(heading) && row.number === null ? 'staff' : row.exclusion,
+    });
   }
   return rows;
 }

@@ -58,8 +58,10 @@ export function isSummaryText(text: string): boolean {
   return SUMMARY_PATTERN.test(text);
 }
 
-/** Reads "7", "#7", "No. 7", "7번", "7.0" and "00". Returns null for anything else. */
+/** Reads "7", "#7", "No. 7", "7번", "7.0", "00" and the first of "7/17". Returns null for anything else. */
 export function parseNumberCell(text: string): number | null {
-  const match = /^(?:#|no\.?|'|=")?\s*(\d[\d.,e+]*)[번"]?$/i.exec(text.normalize('NFKC').trim());
+  const match = /^(?:#|no\.?|'|=")?\s*(\d[\d.,e+]*)(?:[번"]|\/\d{1,2})?$/i.exec(
+    text.normalize('NFKC').trim(),
+  );
   return match ? parseJerseyNumber(String(Number(match[1].replace(',', '.')))) : null;
 }

@@ -45,15 +45,19 @@ export function ResultCard({
       }
     >
       <View style={layout.row}>
-        <AppText variant="label" isCentered numberOfLines={3} style={layout.fill}>
-          {team.name}
-        </AppText>
+        <View style={layout.fill}>
+          <AppText variant="label" isCentered numberOfLines={3}>
+            {team.name}
+          </AppText>
+        </View>
         <AppText variant="display" isTabular testID="game-score">
           {formatScore(game)}
         </AppText>
-        <AppText variant="label" isCentered numberOfLines={3} style={layout.fill}>
-          {event.opponent || t('schedule.opponent')}
-        </AppText>
+        <View style={layout.fill}>
+          <AppText variant="label" isCentered numberOfLines={3}>
+            {event.opponent || t('schedule.opponent')}
+          </AppText>
+        </View>
       </View>
       {scorers.length > 0 && (
         <AppText variant="detail" color="inkMuted" isCentered testID="game-scorers">

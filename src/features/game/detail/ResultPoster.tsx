@@ -15,7 +15,7 @@ import {
   rankPlayers,
   tallyLog,
 } from '@/lacrosse/game';
-import type { Player } from '@/lacrosse/roster';
+import { formatPlayer, type Player } from '@/lacrosse/roster';
 import type { Team } from '@/lacrosse/team';
 import { getContrastColor } from '@/lib/color';
 import { parseStartAt } from '@/lib/dates';
@@ -145,7 +145,7 @@ function StatLists({
               ]}
             >
               <GraphicText
-                text={player.name}
+                text={formatPlayer(player)}
                 size={fontSize}
                 maxWidth={columnWidth - 2 * fontSize}
               />

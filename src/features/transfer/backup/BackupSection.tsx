@@ -3,18 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Callout } from '@/components/Callout';
 import { RowGroup } from '@/components/Card';
 import { layout } from '@/components/layout-styles';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet';
-import { MAX_BACKUP_BYTES } from '@/constants/limits';
-import {
-  previewBackup,
-  useCreateBackup,
-  useRestorePointDate,
-  type BackupPreview,
-} from '@/hooks/use-backup';
+import { useCreateBackup, useRestorePointDate } from '@/hooks/use-backup';
 import { showToast } from '@/hooks/use-notices';
 import { useServices } from '@/hooks/use-services';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
@@ -22,9 +15,9 @@ import { formatStart } from '@/i18n/labels';
 import { formatDayKey } from '@/lib/dates';
 import { buildFileName } from '@/lib/text';
 
-import { useImport } from '../use-import';
 import { ProgressBar } from './ProgressBar';
-import { RestorePage, UndoRestorePage } from './RestorePages';
+import { UndoRestorePage } from './RestorePages';
+import { useBackupPicker } from './use-backup-picker';
 
 export function BackupSection(): ReactElement {
   const { t } = useTranslation();
@@ -34,8 +27,8 @@ export function BackupSection(): ReactElement {
   const restorePointDate = useRestorePointDate();
   const [progress, setProgress] = useState(0);
   const createBackup = useCreateBackup(setProgress);
-  const [page, setPage] = useState<BackupPreview | 'undo' | null>(null);
-  const { error, isReading, pickFile } = useImport<BackupPreview>(MAX_BACKUP_BYTES, setPage);
+  const [isUndoing, setIsUndoing] = useState(false);
+  const { pickBackup, isReading, outcome } = useBackupPicker();
 
   async function shareBackup(): Promise<void> {
     const now = new Date();
@@ -73,7 +66,7 @@ export function BackupSection(): ReactElement {
           title={t('backup.restore')}
           subtitle={isReading ? t('backup.checking') : undefined}
           disabled={isReading}
-          onPress={() => pickFile((bytes) => previewBackup(new TextDecoder().decode(bytes)))}
+          onPress={pickBackup}
           testID="backup-restore"
         />
         {restorePointDate && (
@@ -81,16 +74,16 @@ export function BackupSection(): ReactElement {
             icon="arrow-undo-outline"
             title={t('backup.undo')}
             subtitle={formatStart(t, restorePointDate)}
-            onPress={() => setPage('undo')}
+            onPress={() => setIsUndoing(true)}
             testID="backup-undo"
           />
         )}
       </RowGroup>
       {backupMutation.isPending && <ProgressBar fraction={progress} />}
-      {error && <Callout tone="negative" message={error} testID="import-error" />}
-      {page && (
-        <Sheet onClose={() => setPage(null)}>
-          {page === 'undo' ? <UndoRestorePage /> : <RestorePage preview={page} />}
+      {outcome}
+      {isUndoing && (
+        <Sheet onClose={() => setIsUndoing(false)}>
+          <UndoRestorePage />
         </Sheet>
       )}
     </View>

@@ -68,6 +68,11 @@ test.each([
   ['Bay Herons at TBD', 'game', ''],
   ['vs 가람 폭시스', 'game', '가람 폭시스'],
   ['연습 경기', 'game', ''],
+  ['가람과 연습경기', 'game', '가람'],
+  ['한빛vs가람', 'game', '가람'],
+  ['Scrimmage w/ Foxes', 'game', 'Foxes'],
+  ['Game at 10am', 'game', ''],
+  ['Pre-game practice', 'training', ''],
   ['Practice at Field 3', 'training', ''],
   ['정기 훈련', 'training', ''],
 ])('classifies "%s" as a %s', (title, type, opponent) => {
@@ -93,6 +98,17 @@ test.each([[['SUMMARY:vs Foxes', 'STATUS:CANCELLED']], [['SUMMARY:[CANCELED] vs 
     ]);
   },
 );
+
+test("a newer file keeps the coach's corrections to fields that it did not change", () => {
+  const [{ event }] = previewCalendar(buildCalendar([NEW_YORK_START, 'SUMMARY:vs TBD'])).rows;
+  const stored = { ...event, id: 'e', game: null, opponent: 'Foxes', cancelled: true };
+  const newer = buildCalendar([NEW_YORK_START, 'SUMMARY:vs TBD', 'LOCATION:Field 2']);
+  expect(previewCalendar(newer, [stored]).rows[0].event).toMatchObject({
+    opponent: 'Foxes',
+    cancelled: true,
+    location: 'Field 2',
+  });
+});
 
 test('a newer file updates the occurrences that it keeps and drops the others', () => {
   const first = previewCalendar(buildCalendar([NEW_YORK_START, 'RRULE:FREQ=WEEKLY;COUNT=2']));

@@ -70,6 +70,11 @@ test.each([
     'a typed list with contact details',
     '7 Sam Lee A 202-555-0100\n12 Kit Moss, G, kit@example.com, 3/14/2014',
   ],
+  ['a numbered list with grades', '1. Sam Lee / 7 / A / 9th grade\n2. Kit Moss 3학년 12번 골리'],
+  ['a staff section', '7 Sam Lee A\nGoalies\n12 Kit Moss\nCoaches\nPat Dunn'],
+  ['labelled lines', 'Attack: 7 Sam Lee\nGoalie: Kit Moss #12\nCoaches: Pat Dunn, Mo Hall'],
+  ['one line', '7 Sam Lee A, 12 Kit Moss G'],
+  ['home and away numbers', 'Name,Home #,Away #,Pos\nSam Lee,7,8,A\nKit Moss,12/13,,G'],
   ['position headings', 'Attack\n7 Sam Lee\nGoalies:\n12 Kit Moss'],
   [
     'a workbook',

@@ -6,6 +6,7 @@ import {
   createRosterTable,
   findHeader,
   HEADER_SEARCH_ROWS,
+  splitTypedLine,
   type RosterTable,
 } from '@/lacrosse/roster-import';
 import { RuleViolationError } from '@/lacrosse/rule-violation';
@@ -69,7 +70,9 @@ export function readRosterText(rawText: string): RosterTable {
   const lines = text.split('\n').filter((line) => /[^\s,;|"]/.test(line));
   const delimiter = chooseDelimiter(lines);
   return createRosterTable(
-    delimiter === null ? lines.map((line) => [line]) : splitRows(text, delimiter),
+    delimiter === null
+      ? lines.flatMap(splitTypedLine).map((line) => [line])
+      : splitRows(text, delimiter),
   );
 }
 

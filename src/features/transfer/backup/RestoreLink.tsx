@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/Touchable';
+import { FIXED_COLORS } from '@/constants/colors';
+import { SPACE, TOUCH_TARGET } from '@/constants/layout';
+
+import { useBackupPicker } from './use-backup-picker';
+
+/** Lets a new phone restore before any team exists. It sits on the brand colour. */
+export function RestoreLink(): ReactElement {
+  const { t } = useTranslation();
+  const { pickBackup, isReading, outcome } = useBackupPicker();
+  return (
+    <View style={styles.container}>
+      <Touchable
+        disabled={isReading}
+        onPress={pickBackup}
+        testID="setup-restore"
+        style={styles.link}
+      >
+        <AppText variant="label" style={styles.label}>
+          {t('backup.restore')}
+        </AppText>
+      </Touchable>
+      {outcome}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch', paddingHorizontal: SPACE.lg },
+  link: { alignSelf: 'center', justifyContent: 'center', minHeight: TOUCH_TARGET },
+  label: { color: FIXED_COLORS.white, textDecorationLine: 'underline' },
+});
