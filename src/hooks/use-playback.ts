@@ -38,7 +38,8 @@ export function usePlayback(stepCount: number): Playback {
   const [speed, setSpeed] = useState(1);
 
   useAnimatedReaction(
-    () => Math.floor(progress.get()),
+    // The first frame of a timing animation can undershoot its start value.
+    () => Math.max(0, Math.floor(progress.get())),
     (current, previous) => {
       if (current !== previous) scheduleOnRN(setReachedStep, current);
     },
