@@ -70,7 +70,10 @@ export async function readWorkingLineup(
     team.id,
     and(eq(lineups.working, true), eq(lineups.mode, team.mode)),
   );
-  return stored ?? { formation: listBuiltInFormations(team)[0], assignments: {}, sourceId: null };
+  if (!stored)
+    return { formation: listBuiltInFormations(team)[0], assignments: {}, sourceId: null };
+  const { formation, assignments, sourceId } = stored;
+  return { formation, assignments, sourceId };
 }
 
 export async function saveWorkingLineup(

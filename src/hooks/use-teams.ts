@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import { startSeason, type SeasonDraft } from '@/db/seasons';
@@ -13,22 +14,22 @@ import {
   type TeamCounts,
   type TeamDraft,
 } from '@/db/teams';
-import type { Workspace } from '@/db/workspace';
+import { listTeamData, type TeamData, type Workspace } from '@/db/workspace';
 import type { Mode } from '@/lacrosse/formats';
 import type { Team } from '@/lacrosse/team';
 import type { Uniform } from '@/lacrosse/uniform';
 
 import { ALL_TOPICS, useDatabaseQuery } from './use-database';
-import { useLanguage } from './use-settings';
+import { useLanguage, useUpdateSettings } from './use-settings';
 import { useWrite, type Write } from './use-write';
 
 export type { TeamDraft };
 
-export const ActiveTeamContext = createContext<Workspace['active']>(null);
+export const ActiveTeamContext = createContext<TeamData | null>(null);
 export const TeamListContext = createContext<Team[]>([]);
 
 /** `players` includes archived players. The first of `seasons` is the current one. */
-export function useActiveTeam(): NonNullable<Workspace['active']> {
+export function useActiveTeam(): TeamData {
   const active = use(ActiveTeamContext);
   if (!active)
     throw new Error('useActiveTeam requires a route that is guarded by an existing team');
@@ -41,6 +42,22 @@ export function useTeam(): Team {
 
 export function useTeamList(): Team[] {
   return use(TeamListContext);
+}
+
+/** Preloads every team while the caller is mounted, so that a switch paints before it is stored. */
+export function useSwitchTeam(): (teamId: string) => void {
+  const queryClient = useQueryClient();
+  const updateActiveTeam = useUpdateSettings();
+  const preloaded = useDatabaseQuery(['team-data'], ['teams', 'players'], listTeamData);
+  return (activeTeamId) => {
+    const active = preloaded?.find(({ team }) => team.id === activeTeamId);
+    if (active)
+      queryClient.setQueryData<Workspace>(
+        ['workspace'],
+        (workspace) => workspace && { ...workspace, active },
+      );
+    updateActiveTeam({ activeTeamId });
+  };
 }
 
 /** The first team also stores the language and the default mode. */

@@ -74,6 +74,8 @@ export function TeamScreen(): ReactElement {
     >
       <FlatList
         data={roster}
+        // Rows hold no state, so keys by index let a team switch reuse them.
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => <RosterRow player={item} />}
         contentContainerStyle={layout.listContent}
         ListHeaderComponent={<TeamCard team={team} playerCount={roster.length} />}

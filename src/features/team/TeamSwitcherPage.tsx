@@ -7,8 +7,7 @@ import { Button } from '@/components/Button';
 import { Jersey } from '@/components/field';
 import { Row } from '@/components/Row';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
-import { useUpdateSettings } from '@/hooks/use-settings';
-import { useTeam, useTeamList } from '@/hooks/use-teams';
+import { useSwitchTeam, useTeam, useTeamList } from '@/hooks/use-teams';
 import { describeVariant } from '@/i18n/labels';
 
 export function TeamSwitcherPage(): ReactElement {
@@ -16,10 +15,10 @@ export function TeamSwitcherPage(): ReactElement {
   const activeTeam = useTeam();
   const teams = useTeamList();
   const closeSheet = useCloseSheet();
-  const updateSettings = useUpdateSettings();
+  const switchTeam = useSwitchTeam();
 
-  function selectTeam(activeTeamId: string): void {
-    updateSettings({ activeTeamId });
+  function selectTeam(teamId: string): void {
+    switchTeam(teamId);
     closeSheet();
   }
 

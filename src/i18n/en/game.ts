@@ -38,6 +38,7 @@ export const gameStrings = {
     },
     log: 'Game log',
     fullLog: 'See or correct the whole log',
+    showEarlier: 'Show earlier events',
     emptyLog: 'Events appear here. Tap one to correct it.',
     eventCount_one: '{{count}} event',
     eventCount_other: '{{count}} events',

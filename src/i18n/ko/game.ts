@@ -40,6 +40,7 @@ export const gameStrings: Translation<typeof english.gameStrings> = {
     },
     log: '경기 기록',
     fullLog: '전체 기록 보기·수정',
+    showEarlier: '이전 기록 더 보기',
     emptyLog: '기록이 여기에 쌓입니다. 눌러서 고칠 수 있습니다.',
     eventCount_other: '기록 {{count}}개',
     ratingCount_other: '평점 {{count}}개',

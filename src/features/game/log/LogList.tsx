@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout-styles';
+import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
 import type { ColorName } from '@/constants/colors';
 import { SPACE, TOUCH_TARGET } from '@/constants/layout';
@@ -19,6 +20,9 @@ import { toggleItem } from '@/lib/collections';
 
 import { describeEventDetail } from './describe-event';
 import { buildLogRows } from './log-rows';
+
+const FIRST_PAINT_ROW_COUNT = 10;
+const ROWS_PER_PAGE = 60;
 
 const KIND_COLORS: Partial<Record<EventKind, ColorName>> = {
   goal: 'positive',
@@ -36,7 +40,7 @@ interface LogEntryProps {
   onPress: (event: MatchEvent) => void;
 }
 
-export function LogEntry({
+export const LogEntry = memo(function LogEntry({
   event,
   foldedCount,
   mode,
@@ -72,7 +76,7 @@ export function LogEntry({
       <Icon name={foldedCount ? 'chevron-expand' : 'chevron-forward'} size={14} color="inkMuted" />
     </Touchable>
   );
-}
+});
 
 interface LogListProps {
   record: GameRecord;
@@ -86,29 +90,37 @@ export function LogList({ record, onEdit }: LogListProps): ReactElement {
   const isLocked = useIsModeLocked(record.game);
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
   const toggleFold = ({ id }: MatchEvent): void => setExpandedIds((ids) => toggleItem(ids, id));
+  const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
+  const rows = buildLogRows(record.log, expandedIds);
+  const shownRows = rows.slice(0, useDeferredValue(rowLimit, FIRST_PAINT_ROW_COUNT));
+
+  // Not a FlatList, which renders every cell again when a row is added at the top.
   return (
-    <FlatList
-      data={buildLogRows(record.log, expandedIds)}
-      windowSize={3}
-      tabIndex={0}
-      testID="log-list"
-      contentContainerStyle={styles.list}
-      ListEmptyComponent={
-        <AppText variant="detail" color="inkMuted" isCentered style={styles.empty}>
-          {t('game.emptyLog')}
-        </AppText>
-      }
-      renderItem={({ item }) => (
+    <ScrollView tabIndex={0} testID="log-list" contentContainerStyle={styles.list}>
+      {shownRows.map(({ key, event, foldedCount }) => (
         <LogEntry
-          event={item.event}
-          foldedCount={item.foldedCount}
+          key={key}
+          event={event}
+          foldedCount={foldedCount}
           mode={mode}
           timing={timing}
           disabled={isLocked}
-          onPress={item.foldedCount ? toggleFold : onEdit}
+          onPress={foldedCount ? toggleFold : onEdit}
+        />
+      ))}
+      {rows.length === 0 && (
+        <AppText variant="detail" color="inkMuted" isCentered style={styles.empty}>
+          {t('game.emptyLog')}
+        </AppText>
+      )}
+      {rows.length > rowLimit && (
+        <Row
+          title={t('game.showEarlier')}
+          onPress={() => setRowLimit(rowLimit + ROWS_PER_PAGE)}
+          testID="log-earlier"
         />
       )}
-    />
+    </ScrollView>
   );
 }
 
