@@ -29,7 +29,7 @@ import {
 } from '@/lacrosse/board';
 import {
   clampToField,
-  FRAME_ASPECT_RATIO,
+  fitFrame,
   projectPoint,
   unprojectPoint,
   type Projection,
@@ -63,9 +63,7 @@ export function BoardSurface({
   const { t } = useTranslation();
   const { uniform } = useTeam();
   const { step, progress } = playback;
-  const width =
-    board.view === 'full' ? Math.min(size.width, size.height * FRAME_ASPECT_RATIO) : size.width;
-  const projection = useProjection(board, { width, height: size.height }, board.view);
+  const projection = useProjection(board, fitFrame(size, board.view), board.view);
   const { frames } = resolveMotion(board, board);
   const trail = useDragTrail();
   const [drag, setDrag] = useState<{ item?: BoardItem } | null>(null);
@@ -188,5 +186,5 @@ function MovedItem({ trail, item, frame, projection, uniform }: MovedItemProps):
 }
 
 const styles = StyleSheet.create({
-  surface: { alignSelf: 'center' },
+  surface: { alignSelf: 'center', marginVertical: 'auto' },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Poster, type PosterCanvas } from '@/components/export';
 import { Field, getTokenFrame, GraphicText, Token, useProjection } from '@/components/field';
 import { FIXED_COLORS } from '@/constants/colors';
-import { FRAME_ASPECT_RATIO } from '@/lacrosse/field';
+import { fitFrame } from '@/lacrosse/field';
 import type { Lineup } from '@/lacrosse/lineup';
 import type { Player } from '@/lacrosse/roster';
 import type { Team } from '@/lacrosse/team';
@@ -43,7 +43,7 @@ function PosterContent({
   const rowHeight = isTall ? 68 * unit : Math.min(height / placed.length, 110 * unit);
   const fieldSize = isTall
     ? { width, height: height - gap - rowHeight * Math.ceil(placed.length / TALL_LIST_COLUMNS) }
-    : { width: placed.length > 0 ? height * FRAME_ASPECT_RATIO : width, height };
+    : { width: placed.length > 0 ? fitFrame(canvas).width : width, height };
   const listWidth = isTall ? width : width - fieldSize.width - gap;
   const entryWidth = isTall ? Math.floor(width / TALL_LIST_COLUMNS) : listWidth;
   const projection = useProjection(lineup.formation, fieldSize);

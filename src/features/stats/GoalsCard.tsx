@@ -27,6 +27,8 @@ function GoalsChart({
   const barWidth = Math.min(columnWidth * 0.33, MAX_BAR_WIDTH);
   const pairSpacing = columnWidth - 2 * barWidth - BAR_GAP;
   const highestScore = Math.max(1, ...games.flatMap((game) => [game.ourScore, game.theirScore]));
+  // Used instead of `initialSpacing`, which BarChart applies twice.
+  const leadingSpacer = { value: 0, barWidth: 1, spacing: pairSpacing / 2 - 1 };
   const bars = games.flatMap((game) => [
     { value: game.ourScore, frontColor: colors.accent, spacing: BAR_GAP },
     { value: game.theirScore, frontColor: colors.chartMuted, spacing: pairSpacing },
@@ -34,9 +36,9 @@ function GoalsChart({
   return (
     <BarChart
       {...axisProps}
-      data={bars}
+      data={[leadingSpacer, ...bars]}
       barWidth={barWidth}
-      initialSpacing={pairSpacing / 2}
+      initialSpacing={0}
       noOfSections={SECTION_COUNT}
       maxValue={Math.ceil(highestScore / SECTION_COUNT) * SECTION_COUNT}
       barBorderTopLeftRadius={3}

@@ -11,9 +11,14 @@ export type FieldView = (typeof FIELD_VIEWS)[number];
 /** Dimensions of a lineup token as fractions of the field length, so that tokens scale with it. */
 export const TOKEN_DIMENSIONS = { jersey: 0.072, labelWidth: 0.135, labelHeight: 0.033 };
 
-export const FRAME_ASPECT_RATIO = 2 / 3;
+/** Width over height. A half view is zoomed in, and crops the outer edges of a wide field. */
+const FRAME_ASPECT_RATIOS: Record<FieldView, number> = {
+  full: 2 / 3,
+  attackHalf: 0.92,
+  defenseHalf: 0.92,
+};
 const APRON_FRACTION = 0.02;
-const HALF_VIEW_FRACTION = 0.55;
+const HALF_VIEW_FRACTION = 0.59;
 
 /** Maps field coordinates (0–1 between the boundary lines, attacking the top) to pixels. */
 export interface Projection {
@@ -25,6 +30,12 @@ export interface Projection {
   bounds: Size;
 }
 
+/** Returns the largest frame for `view` that fits in `available`. */
+export function fitFrame(available: Size, view: FieldView = 'full'): Size {
+  const height = Math.min(available.height, available.width / FRAME_ASPECT_RATIOS[view]);
+  return { width: height * FRAME_ASPECT_RATIOS[view], height };
+}
+
 export function createProjection(
   variant: Variant,
   viewport: Size,
@@ -32,12 +43,8 @@ export function createProjection(
 ): Projection {
   const geometry = getFieldGeometry(variant);
   const apron = geometry.length * APRON_FRACTION;
-  const fullHeight = geometry.length + 2 * apron;
-  const frame =
-    view === 'full'
-      ? { width: fullHeight * FRAME_ASPECT_RATIO, height: fullHeight }
-      : { width: geometry.width + 2 * apron, height: fullHeight * HALF_VIEW_FRACTION };
-  const scale = Math.min(viewport.width / frame.width, viewport.height / frame.height);
+  const frameLength = (geometry.length + 2 * apron) * (view === 'full' ? 1 : HALF_VIEW_FRACTION);
+  const scale = fitFrame(viewport, view).height / frameLength;
   const bounds = { width: geometry.width * scale, height: geometry.length * scale };
   const originY = {
     full: (viewport.height - bounds.height) / 2,

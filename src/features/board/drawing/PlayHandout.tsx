@@ -7,6 +7,7 @@ import { Field, GraphicText, useProjection } from '@/components/field';
 import { LIGHT_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
 import { resolveMotion, type BoardContent } from '@/lacrosse/board';
+import { fitFrame } from '@/lacrosse/field';
 import type { Team } from '@/lacrosse/team';
 import type { Size } from '@/lib/geometry';
 
@@ -38,10 +39,7 @@ function StepPanels({
   const availableHeight = (height - gap * (rowCount - 1)) / rowCount - captionHeight;
   const projection = useProjection(
     board,
-    {
-      width: panelWidth,
-      height: Math.min(availableHeight, panelWidth * (board.view === 'full' ? 1.5 : 1.1)),
-    },
+    { ...fitFrame({ width: panelWidth, height: availableHeight }, board.view), width: panelWidth },
     board.view,
   );
 

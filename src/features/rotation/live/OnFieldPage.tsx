@@ -17,7 +17,7 @@ import { useLineupMoves } from '@/hooks/use-lineup-moves';
 import { useActiveTeam } from '@/hooks/use-teams';
 import { useColors } from '@/hooks/use-theme';
 import { formatMinutes } from '@/i18n/labels';
-import { FRAME_ASPECT_RATIO } from '@/lacrosse/field';
+import { fitFrame } from '@/lacrosse/field';
 import {
   getAttendance,
   getOnField,
@@ -55,7 +55,7 @@ export function OnFieldPage({
   const fieldWidth = Math.min(window.width, MAX_SHEET_WIDTH) - BENCH_WIDTH;
   const projection = useProjection(game, {
     width: fieldWidth,
-    height: Math.min(window.height * 0.58, fieldWidth / FRAME_ASPECT_RATIO),
+    height: fitFrame({ width: fieldWidth, height: window.height * 0.58 }).height,
   });
   const saveAttendance = useSaveAttendance(game.id);
   const now = useGameClock(game);
