@@ -18,7 +18,7 @@ const SEPARATOR_PATTERN = /[,;|:\t()[\]]|\s[-–—/]\s/;
 const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv)\.?$/i;
 const CAPTAIN_PATTERN = /\((c|capt\.?|(co-)?captain|부?주장)\)|[©*]/gi;
 const LEADING_NUMBER_PATTERN = /^(?:#|no\.?)?\s*(\d{1,3})(?:번|[.)-]|\s|(?=[가-힣]))\s*/i;
-const TRAILING_NUMBER_PATTERN = /(?:\s*#\s*|\s+)(\d{1,3})번?(?=\s|$)/;
+const TRAILING_NUMBER_PATTERN = /(?:\s*#\s*|\s+)(\d{1,3})번?(?=[\s,;(]|$)/;
 const GRADE_PATTERN =
   /\d+ ?(학번|학년|년생|기|세)(?![가-힣])|\b\d+(st|nd|rd|th)( grade)?\b|\bgrade \d+/gi;
 const FULL_NAME_PATTERN = /\p{Lu}\S* \p{Lu}|[가-힣]{3}/u;
@@ -73,7 +73,7 @@ export function parseTypedLine(line: string): ParsedName {
   const remainder = numberMatch ? entry.replace(numberMatch[0], ';') : entry;
   const segments = remainder
     .split(SEPARATOR_PATTERN)
-    .map((segment) => segment.replace(/^[\s\-–—]+|[\s\-–—]+$/g, ''))
+    .map((segment) => segment.replace(/^[\s\-–—/]+|[\s\-–—/]+$/g, ''))
     .filter(Boolean);
 
   const [first = '', ...others] = segments.filter(
