@@ -32,6 +32,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   // Neither pragma has an effect inside a transaction.
   await connection.execute('pragma foreign_keys = on', []);
   await connection.execute('pragma journal_mode = wal', []);
+  // 32 MB: a restore then keeps its pages in memory until the commit.
+  await connection.execute('pragma cache_size = -32000', []);
   const database = createDatabase(connection);
   await database.write(async (session) => {
     await applyMigrations(session);

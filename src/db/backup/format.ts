@@ -7,7 +7,7 @@ export const BACKUP_FORMAT = 'stickside-backup';
 export const BACKUP_VERSION = 1;
 
 /** Rows per SQL statement, between two progress reports. */
-export const ROWS_PER_BATCH = 2500;
+export const ROWS_PER_BATCH = 5000;
 
 export interface Backup {
   format: typeof BACKUP_FORMAT;

@@ -16,6 +16,7 @@ const MAX_CHAIN_LENGTH = 8;
 /** Search budgets, in ejection chains per cell of the player × shift grid. */
 const SIT_CHAINS_PER_CELL = 3;
 const PREFERENCE_CHAINS_PER_CELL = 1;
+const MAX_BUDGETED_CELLS = 350;
 /** Amplitude of the random term in each greedy choice, in double sits. */
 const CHOICE_NOISE = 1.4;
 const CLOSING_BONUS = 0.7;
@@ -42,22 +43,6 @@ function isSitting({ players, matchings }: Search, player: number, shift: number
 function countSittingNeighbours(search: Search, player: number, shift: number): number {
   return (
     (isSitting(search, player, shift - 1) ? 1 : 0) + (isSitting(search, player, shift + 1) ? 1 : 0)
-  );
-}
-
-function listBenchCells({ players, matchings }: Search): Cell[] {
-  const cells: Cell[] = [];
-  matchings.forEach((matching, shift) => {
-    for (let player = 0; player < players.length; player += 1) {
-      if (canEnter(matching, player)) cells.push({ player, shift });
-    }
-  });
-  return cells;
-}
-
-function listDoubleSitCells(search: Search): Cell[] {
-  return listBenchCells(search).filter(
-    ({ player, shift }) => countSittingNeighbours(search, player, shift) > 0,
   );
 }
 
@@ -116,9 +101,9 @@ function chooseNextShift(search: Search, player: number, vacatedShift: number): 
  * Runs one ejection chain: `start.player` enters `start.shift`, and each displaced player enters
  * another shift until the shift counts are optimal again. The chain is rolled back if it adds double
  * sits or, with `keepsPreferences`, raises the preference cost without removing one.
- * Returns the change in double sits, or null if it was rolled back.
+ * Returns the change in double sits.
  */
-function tryChain(search: Search, start: Cell, keepsPreferences: boolean): number | null {
+function tryChain(search: Search, start: Cell, keepsPreferences: boolean): number {
   const { matchings, shiftCounts } = search;
   const snapshots = new Map<number, number[]>();
   let { player: entering, shift } = start;
@@ -144,7 +129,7 @@ function tryChain(search: Search, start: Cell, keepsPreferences: boolean): numbe
   snapshots.forEach((groupByPlayer, index) => {
     matchings[index].groupByPlayer = groupByPlayer;
   });
-  return null;
+  return 0;
 }
 
 function getPreferenceDelta(search: Search, snapshots: Map<number, number[]>): number {
@@ -157,13 +142,37 @@ function getPreferenceDelta(search: Search, snapshots: Map<number, number[]>): n
   return delta;
 }
 
+/**
+ * Returns a function that picks a random cell that satisfies `predicate`, or undefined if none does.
+ * It scans the grid again only after picking a cell that no longer qualifies.
+ */
+function createCellPicker(
+  search: Search,
+  predicate: (cell: Cell) => boolean,
+): () => Cell | undefined {
+  const allCells = search.matchings.flatMap((_, shift) =>
+    [...search.players.keys()].map((player) => ({ player, shift })),
+  );
+  const isCandidate = (cell: Cell): boolean =>
+    canEnter(search.matchings[cell.shift], cell.player) && predicate(cell);
+  let candidates: Cell[] = [];
+  return () => {
+    const cell: Cell | undefined = pickRandom(candidates, search.random);
+    if (cell && isCandidate(cell)) return cell;
+    candidates = allCells.filter(isCandidate);
+    return pickRandom(candidates, search.random);
+  };
+}
+
 function reduceDoubleSits(search: Search, chainBudget: number): void {
-  let cells = listDoubleSitCells(search);
-  for (let stalledCount = 0; stalledCount < chainBudget && cells.length > 0; stalledCount += 1) {
-    const sitDelta = tryChain(search, pickRandom(cells, search.random), false);
-    if (sitDelta === null) continue;
-    cells = listDoubleSitCells(search);
-    if (sitDelta < 0) stalledCount = 0;
+  const pickCell = createCellPicker(
+    search,
+    ({ player, shift }) => countSittingNeighbours(search, player, shift) > 0,
+  );
+  for (let stalledCount = 0; stalledCount < chainBudget; stalledCount += 1) {
+    const cell = pickCell();
+    if (!cell) return;
+    if (tryChain(search, cell, false) < 0) stalledCount = 0;
   }
 }
 
@@ -200,10 +209,11 @@ function restoreFirstPositions(search: Search): void {
 
 function improvePreferences(search: Search, chainBudget: number): void {
   restoreFirstPositions(search);
-  let cells = listBenchCells(search);
-  for (let chainCount = 0; chainCount < chainBudget && cells.length > 0; chainCount += 1) {
-    if (tryChain(search, pickRandom(cells, search.random), true) !== null)
-      cells = listBenchCells(search);
+  const pickCell = createCellPicker(search, () => true);
+  for (let chainCount = 0; chainCount < chainBudget; chainCount += 1) {
+    const cell = pickCell();
+    if (!cell) break;
+    tryChain(search, cell, true);
   }
   restoreFirstPositions(search);
 }
@@ -212,7 +222,7 @@ function improvePreferences(search: Search, chainBudget: number): void {
 export function improveAllocation(allocation: Allocation): void {
   const firstGroups = allocation.players.map(({ roles }) => ROLES.indexOf(roles[0]));
   const search = { ...allocation, firstGroups, random: createRandomSource(1) };
-  const cellCount = search.players.length * search.matchings.length;
+  const cellCount = Math.min(search.players.length * search.matchings.length, MAX_BUDGETED_CELLS);
   reduceDoubleSits(search, SIT_CHAINS_PER_CELL * cellCount);
   improvePreferences(search, PREFERENCE_CHAINS_PER_CELL * cellCount);
 }

@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
-import { expect } from './fixtures';
+import { expect, test } from './fixtures';
 
 /** Locates the visible elements with `testId`; screens beneath the current one stay in the DOM. */
 export function findAll(page, testId) {
@@ -73,12 +73,10 @@ export async function downloadFile(page, testId) {
 }
 
 export async function uploadFile(page, testId, content) {
+  const path = test.info().outputPath('upload');
+  await writeFile(path, content);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapEach(page, testId)]);
-  await chooser.setFiles({
-    name: 'upload',
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(content),
-  });
+  await chooser.setFiles(path);
 }
 
 export function readPngSize(png) {

@@ -133,11 +133,14 @@ export function waitForStableDom(page) {
   return page.evaluate(
     () =>
       new Promise((resolve) => {
-        let timeout = setTimeout(resolve, 200);
-        new MutationObserver(() => {
+        let timeout;
+        const observer = new MutationObserver(restartTimeout);
+        function restartTimeout() {
           clearTimeout(timeout);
-          timeout = setTimeout(resolve, 200);
-        }).observe(document.body, { childList: true, subtree: true });
+          timeout = setTimeout(() => resolve(observer.disconnect()), 200);
+        }
+        observer.observe(document.body, { childList: true, subtree: true });
+        restartTimeout();
       }),
   );
 }
