@@ -47,7 +47,7 @@ export function findNearestIndex(point: Point, candidates: Point[], maxDistance:
 export function buildPolylinePath(points: Point[]): string {
   'worklet';
   if (points.length === 0) return 'M0 0';
-  return `M${points.map((point) => `${point.x.toFixed(1)} ${point.y.toFixed(1)}`).join('L')}`;
+  return `M${points.map((point) => `${Math.round(point.x * 10) / 10} ${Math.round(point.y * 10) / 10}`).join('L')}`;
 }
 
 function measureSegments(points: Point[]): number[] {

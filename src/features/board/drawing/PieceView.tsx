@@ -20,11 +20,14 @@ interface PieceProps {
   testID?: string;
 }
 
-/** The box of a piece, centred on the origin. */
-function getPieceFrame({ kind, label }: Piece, fieldLength: number): ViewStyle {
+function getPieceFrame(
+  { kind, label }: Piece,
+  fieldLength: number,
+  center: Point = { x: 0, y: 0 },
+): ViewStyle {
   const height = PIECE_DIAMETERS[kind] * fieldLength;
   const width = kind === 'text' ? ((estimateTextWidth(label) * 1.1 + 1) * height) / 2 : height;
-  return { width, height, left: -width / 2, top: -height / 2 };
+  return { width, height, left: center.x - width / 2, top: center.y - height / 2 };
 }
 
 function PieceShape({
@@ -80,11 +83,7 @@ export const StaticPiece = memo(function StaticPiece({
   return (
     <View
       testID={props.testID}
-      style={[
-        styles.piece,
-        getPieceFrame(props.piece, props.fieldLength),
-        { transform: [{ translateX: x }, { translateY: y }] },
-      ]}
+      style={[styles.piece, getPieceFrame(props.piece, props.fieldLength, { x, y })]}
     >
       <PieceShape {...props} />
     </View>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import {
@@ -53,7 +54,8 @@ export function PlayLayers({
   }
 
   return (
-    <>
+    // One container, so that a stroke being drawn beside it does not lay out every piece again.
+    <View style={StyleSheet.absoluteFill}>
       <StrokeLayer
         strokes={listStrokes(play, step).filter(isShown)}
         projection={projection}
@@ -79,6 +81,6 @@ export function PlayLayers({
             />
           ),
         )}
-    </>
+    </View>
   );
 }

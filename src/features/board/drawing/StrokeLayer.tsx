@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg, { G, Path, type PathProps } from 'react-native-svg';
 
@@ -82,12 +82,19 @@ export function UnfinishedStroke({
 }: UnfinishedStrokeProps): ReactElement {
   const pathProps = useTrailPathProps(trail, kind !== 'curve');
   return (
-    <Svg {...projection.viewport} style={layout.overlay} aria-hidden>
-      <AnimatedPath
-        animatedProps={pathProps}
-        testID="unfinished-stroke"
-        {...getLineProps(kind, color, projection)}
-      />
-    </Svg>
+    <View style={[layout.overlay, styles.ownLayer]}>
+      <Svg {...projection.viewport} aria-hidden>
+        <AnimatedPath
+          animatedProps={pathProps}
+          testID="unfinished-stroke"
+          {...getLineProps(kind, color, projection)}
+        />
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Makes a browser composite the view separately, as a phone does with every view.
+  ownLayer: { backfaceVisibility: 'hidden', overflow: 'hidden', width: '100%', height: '100%' },
+});
