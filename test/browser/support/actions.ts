@@ -1,6 +1,10 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
+import { memoize } from 'es-toolkit/function';
+
 import { expect, test } from './fixtures';
+
+const getCdpSession = memoize((page) => page.context().newCDPSession(page));
 
 /** Locates the visible elements with `testId`; screens beneath the current one stay in the DOM. */
 export function findAll(page, testId) {
@@ -33,7 +37,7 @@ export async function getPoint(locator, x = 0.5, y = 0.5) {
 
 /** Sends real touch events along `waypoints`, and leaves the finger down. */
 export async function startTouchDrag(page, waypoints, stepsPerSegment = 8) {
-  const session = await page.context().newCDPSession(page);
+  const session = await getCdpSession(page);
   const sendTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await sendTouch('touchStart', [waypoints[0]]);
