@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layout-styles';
-import { useLanguage } from '@/hooks/use-settings';
+import { useLanguage } from '@/hooks/use-language';
 import { useColors } from '@/hooks/use-theme';
 import type { AdsService } from '@/services';
 

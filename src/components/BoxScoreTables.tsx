@@ -1,9 +1,9 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { MAX_CONTENT_WIDTH } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { getStatLabel } from '@/i18n/labels';
 import type { Mode } from '@/lacrosse/formats';
 import {
@@ -44,7 +44,7 @@ export function BoxScoreTables({
   mode,
   gameCountByPlayer,
 }: BoxScoreTablesProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isPhone = useWindowDimensions().width < MAX_CONTENT_WIDTH;
   const playerEntries = sortBy(
     players.map((player) => ({

@@ -1,8 +1,7 @@
 import { use, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useLanguage, useTranslator } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
-import { useLanguage } from '@/hooks/use-settings';
 import { ColorSchemeContext } from '@/hooks/use-theme';
 import { formatDate } from '@/i18n/labels';
 import type { DateInputProps } from '@/services';
@@ -14,7 +13,7 @@ import { layout } from './layout-styles';
 export function DateField(
   props: Pick<DateInputProps, 'mode' | 'value' | 'onChange' | 'label' | 'testID'>,
 ): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { DateInput } = useServices();
   const isDate = props.mode === 'date';
   return (

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslator } from '@/hooks/use-language';
 import { formatStart } from '@/i18n/labels';
 import type { EventDetails } from '@/lacrosse/schedule';
 import { joinDetails } from '@/lib/text';
@@ -15,7 +15,7 @@ import { layout } from './layout-styles';
 
 /** When and where an event is, with its notes. */
 export function EventSummary({ event }: { event: EventDetails }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const lines: [IconName, string][] = [
     [
       'calendar-outline',
@@ -49,7 +49,7 @@ export function EditEventButton({
   eventId: string;
   disabled?: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <IconButton
       icon="create-outline"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '@/hooks/use-language';
 import { listFormats, resolveVariant, type Format, type Variant } from '@/lacrosse/formats';
 
 import { ChipGroup } from './ChipGroup';
@@ -12,7 +12,7 @@ export function FormatField({
   variant: Variant;
   onChange: (format: Format) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <ChipGroup
       label={t('team.format')}

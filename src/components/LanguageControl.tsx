@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LANGUAGES, type Language } from '@/constants/preferences';
-import { useLanguage } from '@/hooks/use-settings';
+import { useLanguage, useTranslator } from '@/hooks/use-language';
 
 import { FormField } from './FormField';
 import { SegmentedControl } from './SegmentedControl';
@@ -15,7 +14,7 @@ export function LanguageControl({
 }: {
   onChange: (language: Language) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const language = useLanguage();
   return (
     <FormField label={t('settings.language')}>

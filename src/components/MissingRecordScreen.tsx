@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { goBack } from '@/hooks/navigation';
+import { useTranslator } from '@/hooks/use-language';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -11,7 +11,7 @@ import { Screen } from './Screen';
 
 /** The frame of a screen whose record is still loading, or does not exist. */
 export function MissingRecordScreen({ isLoading = false }: { isLoading?: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   if (isLoading) return <View style={layout.fill} />;
   return (
     <Screen title={t('common.appName')}>

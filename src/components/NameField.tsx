@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '@/hooks/use-language';
 import { describeViolation } from '@/i18n/labels';
 import { validateName } from '@/lacrosse/names';
 
@@ -13,7 +13,7 @@ interface NameFieldProps extends ComponentProps<typeof TextField> {
 }
 
 export function NameField({ isSubmitted, ...props }: NameFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const violation = isSubmitted ? validateName(props.value) : null;
   return (
     <TextField

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { discardFailedWrites, hideToast, retryFailedWrites, useNotices } from '@/hooks/use-notices';
 import { createThemedStyles } from '@/hooks/use-theme';
 
@@ -15,7 +15,7 @@ import { Touchable } from './Touchable';
 
 /** Shows the toast and the failed-write notice at one edge of its parent. */
 export function NoticeHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const toast = useNotices((state) => state.toast);
   const failedCount = useNotices((state) => state.failedWrites.length);

@@ -1,8 +1,8 @@
 import { without } from 'es-toolkit/array';
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useTranslator } from '@/hooks/use-language';
 import { describeViolation } from '@/i18n/labels';
 import { ROLES } from '@/lacrosse/formats';
 import { parseJerseyNumber, validateNumber, type PlayerDraft } from '@/lacrosse/roster';
@@ -41,7 +41,7 @@ export function PlayerFields({
   isSubmitted,
   nameProps,
 }: PlayerFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { id, name, number, position, secondPositions } = value;
   const numberViolation = validateNumber(parseJerseyNumber(number), id, roster);
   const showsNumberError = numberViolation !== null && (isSubmitted || number !== '');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -21,7 +21,7 @@ interface PlayerCellProps {
   onPick: (player: PlayerDraft) => void;
 }
 
-function PlayerCell({
+const PlayerCell = memo(function PlayerCell({
   player,
   detail,
   isEmphasized,
@@ -47,7 +47,7 @@ function PlayerCell({
       ) : null}
     </Touchable>
   );
-}
+});
 
 interface PlayerGridProps {
   players: PlayerDraft[];

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '@/hooks/use-language';
 import { describePositions } from '@/i18n/labels';
 import type { PlayerDraft } from '@/lacrosse/roster';
 
@@ -11,7 +11,7 @@ export function PlayerRow({
   player,
   ...props
 }: Partial<RowProps> & { player: PlayerDraft }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Row
       leading={<NumberCircle value={player.number} />}

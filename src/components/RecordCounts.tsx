@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslator } from '@/hooks/use-language';
 
 import { Card } from './Card';
 import { FigureGrid } from './Figure';
@@ -12,7 +13,7 @@ export function RecordCounts({
 }: {
   counts: Partial<Record<(typeof RECORD_KINDS)[number], number>>;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const figures = RECORD_KINDS.flatMap((kind) =>
     counts[kind] === undefined
       ? []

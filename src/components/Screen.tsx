@@ -25,8 +25,8 @@ interface ScreenProps extends ScreenHeaderProps {
 
 function ScreenNotices(): ReactNode {
   const isFocused = useIsFocused();
-  const isCovered = useNotices((state) => state.openSheetCount > 0);
-  return isFocused && !isCovered && <NoticeHost edge="bottom" />;
+  const isTopmost = useNotices((state) => isFocused && state.openSheetCount === 0);
+  return isTopmost && <NoticeHost edge="bottom" />;
 }
 
 /** The three zones of every screen: header, body, and a dock of actions under the thumb. */

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { goBack } from '@/hooks/navigation';
+import { useTranslator } from '@/hooks/use-language';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { estimateTextWidth } from '@/lib/text';
 
@@ -35,7 +35,7 @@ export function ScreenHeader({
   actions,
   isTab,
 }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const isLarge = !subtitle && estimateTextWidth(title) <= MAX_LARGE_TITLE_EM * (actions ? 1 : 1.7);
   const text = (

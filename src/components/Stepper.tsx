@@ -1,8 +1,8 @@
 import { clamp } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslator } from '@/hooks/use-language';
 import { parseInteger } from '@/lib/text';
 
 import { AppText } from './AppText';
@@ -21,7 +21,7 @@ interface StepperProps {
 
 /** An integer that can be stepped or typed. Typed text outside the range is clamped to it. */
 export function Stepper({ label, value, min, max, onChange, testID }: StepperProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [isCleared, setIsCleared] = useState(false);
 
   function setValue(newValue: number): void {

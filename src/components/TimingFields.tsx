@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslator } from '@/hooks/use-language';
 import { MAX_PERIOD_COUNT, MAX_PERIOD_MINUTES, type Timing } from '@/lacrosse/formats';
 import { MINUTE_MS, roundToMinutes } from '@/lib/dates';
 
@@ -14,7 +14,7 @@ interface TimingFieldsProps {
 }
 
 export function TimingFields({ timing, onChange }: TimingFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View style={layout.stack}>
       <Stepper

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { consumeSecondTap, trackTouchEnd, trackTouchStart } from './double-tap';
 
@@ -24,9 +25,10 @@ export function Touchable({
   disabled,
   ...props
 }: TouchableProps): ReactElement {
-  function handlePress(): void {
+  // Stable, so that a new `onPress` alone does not render the Pressable again.
+  const handlePress = useLatestCallback(() => {
     if (!consumeSecondTap() || isRepeatable) onPress();
-  }
+  });
 
   return (
     <Pressable

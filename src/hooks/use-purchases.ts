@@ -1,8 +1,8 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import type { BillingService, Product, ProductId } from '@/services';
 
+import { useTranslator } from './use-language';
 import { showToast } from './use-notices';
 import { useServices } from './use-services';
 import { useSettings, useUpdateSettings } from './use-settings';
@@ -22,7 +22,7 @@ export interface Purchases {
 
 /** Returns null if the entry point passed no billing service. No outcome clears an entitlement. */
 export function usePurchases(): Purchases | null {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { billing } = useServices();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();

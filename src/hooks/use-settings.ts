@@ -1,10 +1,7 @@
 import { createContext, use } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { Language } from '@/constants/preferences';
 import { compactDatabase, replaceAllData } from '@/db/reset';
 import { updateSettings, type Settings } from '@/db/settings';
-import { resolveLanguage } from '@/i18n';
 
 import { ALL_TOPICS, useDatabase } from './use-database';
 import { discardFailedWrites } from './use-notices';
@@ -17,10 +14,6 @@ export function useSettings(): Settings {
   const settings = use(SettingsContext);
   if (!settings) throw new Error('useSettings requires a SettingsContext provider');
   return settings;
-}
-
-export function useLanguage(): Language {
-  return resolveLanguage(useTranslation().t('common.languageCode'));
 }
 
 export function useUpdateSettings(): Write<Partial<Settings>> {

@@ -20,7 +20,8 @@ import type { Team } from '@/lacrosse/team';
 import type { Uniform } from '@/lacrosse/uniform';
 
 import { ALL_TOPICS, useDatabaseQuery } from './use-database';
-import { useLanguage, useUpdateSettings } from './use-settings';
+import { useLanguage } from './use-language';
+import { useUpdateSettings } from './use-settings';
 import { useWrite, type Write } from './use-write';
 
 export type { TeamDraft };

@@ -1,8 +1,8 @@
 // Hermes has no Intl.PluralRules, without which i18next falls back to English for a count of 1.
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { memoize } from 'es-toolkit/function';
+import { createInstance, type TFunction } from 'i18next';
 
 import type { Language } from '@/constants/preferences';
 
@@ -17,7 +17,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
@@ -25,6 +25,19 @@ void i18n.use(initReactI18next).init({
   // Strings are rendered as React Native text, never as HTML.
   interpolation: { escapeValue: false },
 });
+
+/** Caches the strings that take no options, because a list looks up the same keys in every row. */
+function createTranslator(language: Language): TFunction {
+  const translate = i18n.getFixedT(language) as (key: string, options?: object) => string;
+  const translateKey = memoize((key: string) => translate(key));
+  return ((key: string, options?: object) =>
+    options ? translate(key, options) : translateKey(key)) as TFunction;
+}
+
+export const TRANSLATORS: Record<Language, TFunction> = {
+  en: createTranslator('en'),
+  ko: createTranslator('ko'),
+};
 
 export function resolveLanguage(languageCode: string | null): Language {
   return languageCode === 'ko' ? 'ko' : 'en';

@@ -1,11 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useLanguage, useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { useServices } from '@/hooks/use-services';
-import { useLanguage } from '@/hooks/use-settings';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { Size } from '@/lib/geometry';
 import { buildFileName } from '@/lib/text';
@@ -36,7 +35,7 @@ interface ExportPageProps {
 }
 
 export function ExportPage({ title, fileTitle, kind, renderImage }: ExportPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const { photos, sharing, printing } = useServices();
   const paper = PAPER_SIZES[useLanguage()];

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FIXED_COLORS, LIGHT_COLORS } from '@/constants/colors';
+import { useTranslator } from '@/hooks/use-language';
 import type { Uniform } from '@/lacrosse/uniform';
 import type { Size } from '@/lib/geometry';
 
@@ -52,7 +52,7 @@ export function Poster({
   uniform,
   children,
 }: PosterProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const palette = PALETTES[kind];
   const unit = size.width / IMAGE_SIZES.standard.width;
   const width = size.width - 2 * MARGIN * unit;

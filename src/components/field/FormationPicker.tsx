@@ -1,9 +1,8 @@
 import { groupBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLanguage } from '@/hooks/use-settings';
+import { useLanguage, useTranslator } from '@/hooks/use-language';
 import { FORMATION_GROUPS, getFormationName, type Formation } from '@/lacrosse/lineup';
 
 import { layout } from '../layout-styles';
@@ -23,7 +22,7 @@ export function FormationPicker({
   selectedId,
   onSelect,
 }: FormationPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const language = useLanguage();
   const formationsByGroup = groupBy(formations, ({ group }) => group);
   return (

@@ -1,11 +1,11 @@
 import { memo, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 
 import { TOUCH_TARGET } from '@/constants/layout';
 import { useTapGesture } from '@/hooks/use-gestures';
+import { useTranslator } from '@/hooks/use-language';
 import { projectPoint, type Projection } from '@/lacrosse/field';
 import type { Variant } from '@/lacrosse/formats';
 import type { Assignments, Slot } from '@/lacrosse/lineup';
@@ -52,7 +52,7 @@ const SlotToken = memo(function SlotToken({
   onPress,
   ...token
 }: SlotTokenProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { player } = token;
   return (
     <Touchable

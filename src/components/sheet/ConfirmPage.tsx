@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslator } from '@/hooks/use-language';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -28,7 +29,7 @@ export function ConfirmPage({
   disabled,
   children,
 }: ConfirmPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const closeSheet = useCloseSheet();
   return (
     <SheetPage

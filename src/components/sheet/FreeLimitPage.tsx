@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FREE_LIMITS } from '@/constants/limits';
+import { useTranslator } from '@/hooks/use-language';
 import { usePurchases } from '@/hooks/use-purchases';
 import { findById } from '@/lib/collections';
 import { joinDetails } from '@/lib/text';
@@ -27,7 +27,7 @@ interface FreeLimitPageProps {
 }
 
 export function FreeLimitPage({ kind, savedItems, onSave }: FreeLimitPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const purchases = usePurchases();
   const [replaced, setReplaced] = useState<SavedItem | null>(null);
 

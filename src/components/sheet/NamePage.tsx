@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '@/hooks/use-language';
 import { validateName } from '@/lacrosse/names';
 import { normalizeText } from '@/lib/text';
 
@@ -26,7 +26,7 @@ export function NamePage({
   onSaveAsNew,
   onBack,
 }: NamePageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [name, setName] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { useTranslator } from '@/hooks/use-language';
 import { sliceCodePoints } from '@/lib/text';
 
 import { EmptyState } from '../EmptyState';
@@ -34,7 +34,7 @@ interface SavedItemsPageProps<Item> {
 export function SavedItemsPage<Item extends { id: string; name: string }>(
   props: SavedItemsPageProps<Item>,
 ): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [selection, setSelection] = useState<{
     item: Item;
     page: 'actions' | 'rename' | 'delete';

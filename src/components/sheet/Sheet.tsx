@@ -1,7 +1,9 @@
 import { useId, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { layout } from '../layout-styles';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /** Open while mounted. iOS presents one modal at a time, so swap the page instead of the sheet. */
@@ -17,7 +19,9 @@ export function Sheet(props: SheetProps): ReactElement {
     >
       {/* An Android modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <SheetPanel {...props} isOpen titleId={titleId} />
+        <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+          <SheetPanel {...props} isOpen titleId={titleId} />
+        </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
   );

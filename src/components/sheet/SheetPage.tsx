@@ -1,8 +1,8 @@
 import { use, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from '../AppText';
@@ -29,7 +29,7 @@ export function SheetPage({
   hasOwnList,
   children,
 }: SheetPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const { titleId, closeSheet } = use(SheetContext);
   return (

@@ -1,25 +1,15 @@
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
 import { MAX_SHEET_WIDTH, RADIUS, TOUCH_TARGET } from '@/constants/layout';
 import { registerOpenSheet } from '@/hooks/use-notices';
+import { useSlideUpStyle } from '@/hooks/use-slide-up-style';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-import { layout } from '../layout-styles';
 import { NoticeHost } from '../NoticeHost';
-
-const SLIDE_UP = {
-  animationName: {
-    from: { transform: [{ translateY: 64 }] },
-    to: { transform: [{ translateY: 0 }] },
-  },
-  animationDuration: 120,
-  animationTimingFunction: 'ease-out',
-} satisfies CSSAnimationProperties;
 
 export const SheetContext = createContext({ titleId: '', closeSheet: (): void => undefined });
 
@@ -41,7 +31,7 @@ export function SheetPanel({
 }: SheetProps & { isOpen: boolean; titleId: string }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const prefersReducedMotion = useReducedMotion();
+  const slideStyle = useSlideUpStyle(isOpen);
   const closeSheet = useLatestCallback(onClose);
   useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
 
@@ -54,20 +44,12 @@ export function SheetPanel({
         testID="sheet-scrim"
         style={styles.scrim}
       />
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={layout.fill}>
-        <View style={[styles.frame, { marginTop: insets.top }]}>
-          <Animated.View
-            style={[
-              styles.panel,
-              { paddingBottom: insets.bottom },
-              isOpen && !prefersReducedMotion && SLIDE_UP,
-            ]}
-          >
-            <SheetContext value={{ titleId, closeSheet }}>{children}</SheetContext>
-          </Animated.View>
-          {isOpen && <NoticeHost edge="top" />}
-        </View>
-      </KeyboardAvoidingView>
+      <View style={[styles.frame, { marginTop: insets.top }]}>
+        <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}>
+          <SheetContext value={{ titleId, closeSheet }}>{children}</SheetContext>
+        </Animated.View>
+        {isOpen && <NoticeHost edge="top" />}
+      </View>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { goBack, useBackInterceptor } from '@/hooks/navigation';
+import { useTranslator } from '@/hooks/use-language';
 
 import { ConfirmPage } from './ConfirmPage';
 import { Sheet } from './Sheet';
@@ -15,7 +15,7 @@ interface DiscardGuard {
 
 /** Asks before a screen with unsaved changes is removed from the stack. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLeavingRef = useRef(false);
   const [isAsking, setIsAsking] = useState(false);
 

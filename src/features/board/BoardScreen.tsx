@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -11,6 +10,7 @@ import { Sheet } from '@/components/sheet';
 import { FIXED_COLORS, INK_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { useBoardDraft } from '@/hooks/use-boards';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { usePlayback } from '@/hooks/use-playback';
 import type { BoardDraft, PieceTemplate } from '@/lacrosse/board';
@@ -31,7 +31,7 @@ export function BoardScreen(): ReactElement {
 }
 
 function OpenBoard({ stored }: { stored: BoardDraft | null }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const editor = useBoardEditor(stored);
   const { draft } = editor;
   const stepCount = draft.captions.length;

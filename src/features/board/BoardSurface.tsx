@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -14,6 +13,7 @@ import {
   useTapGesture,
   type DragTrail,
 } from '@/hooks/use-gestures';
+import { useTranslator } from '@/hooks/use-language';
 import type { Playback } from '@/hooks/use-playback';
 import { useTeam } from '@/hooks/use-teams';
 import {
@@ -60,7 +60,7 @@ export function BoardSurface({
   playback,
   onAction,
 }: BoardSurfaceProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { uniform } = useTeam();
   const { step, progress } = playback;
   const projection = useProjection(board, fitFrame(size, board.view), board.view);

@@ -1,6 +1,5 @@
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -9,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useProgressStyle, useScrubGesture, type Playback } from '@/hooks/use-playback';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -26,7 +26,7 @@ function Timeline({
   stepCount,
   playback,
 }: Pick<StepBarProps, 'stepCount' | 'playback'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const [size, handleLayout] = useLayoutSize();
   const scrubGesture = useScrubGesture(playback, stepCount, size?.width ?? 1);
@@ -67,7 +67,7 @@ export function StepBar({
   onAddStep,
   onEditStep,
 }: StepBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const { isPlaying, speed } = playback;
   return (

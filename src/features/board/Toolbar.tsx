@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -8,6 +7,7 @@ import { layout } from '@/components/layout-styles';
 import { Touchable } from '@/components/Touchable';
 import { INK_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { useColors } from '@/hooks/use-theme';
 import { traceCircle } from '@/lacrosse/field';
 import { joinDetails } from '@/lib/text';
@@ -52,7 +52,7 @@ function ToolButton({
   disabled,
   onPress,
 }: ToolButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   return (
     <Touchable
@@ -106,7 +106,7 @@ export function Toolbar({
   onSelectInk,
   onOpenTokens,
 }: ToolbarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const selectTool = (name: ToolName): void =>
     onSelectTool({
       name,

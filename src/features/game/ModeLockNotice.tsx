@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { SPACE } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useSetMode } from '@/hooks/use-teams';
 import type { Game } from '@/lacrosse/game';
 
 /** Renders nothing while the game is in the team's current mode. */
 export function ModeLockNotice({ game }: { game: Game }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isLocked = useIsModeLocked(game);
   const setMode = useSetMode();
   return (

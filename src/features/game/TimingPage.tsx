@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
 import { TimingFields } from '@/components/TimingFields';
 import { useCorrectClock } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import type { Game } from '@/lacrosse/game';
 
 export function TimingPage({ game }: { game: Game }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const correctClock = useCorrectClock(game.id);
   const closeSheet = useCloseSheet();
   const [timing, setTiming] = useState(game.timing);

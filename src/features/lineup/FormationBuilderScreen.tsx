@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,6 +13,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { FreeLimitPage, Sheet, SheetPage, useDiscardGuard } from '@/components/sheet';
 import { useDraft } from '@/hooks/use-draft';
 import { useCustomFormations, useSaveFormation } from '@/hooks/use-formations';
+import { useTranslator } from '@/hooks/use-language';
 import { useWorkingLineup } from '@/hooks/use-lineups';
 import { useTeam } from '@/hooks/use-teams';
 import { describeVariant, describeViolation } from '@/i18n/labels';
@@ -45,7 +45,7 @@ export function FormationBuilderScreen(): ReactElement {
 }
 
 function FormationBuilder({ template }: { template: Formation }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const customFormations = useCustomFormations() ?? [];
   const saveFormation = useSaveFormation();
   const { mode, format, group, slots } = template;

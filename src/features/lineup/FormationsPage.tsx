@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
 import { FormationPicker } from '@/components/field';
@@ -7,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { ConfirmPage, SheetPage, useCloseSheet } from '@/components/sheet';
 import { useDeleteFormation, useFormations } from '@/hooks/use-formations';
+import { useTranslator } from '@/hooks/use-language';
 import { useTeam } from '@/hooks/use-teams';
 import { describeVariant } from '@/i18n/labels';
 import type { Formation } from '@/lacrosse/lineup';
@@ -18,7 +18,7 @@ interface FormationsPageProps {
 }
 
 export function FormationsPage({ selectedId, onSelect }: FormationsPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const team = useTeam();
   const formations = useFormations(team);
   const deleteFormation = useDeleteFormation();

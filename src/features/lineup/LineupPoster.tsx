@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Poster, type PosterCanvas } from '@/components/export';
 import { Field, getTokenFrame, GraphicText, Token, useProjection } from '@/components/field';
 import { FIXED_COLORS } from '@/constants/colors';
+import { useTranslator } from '@/hooks/use-language';
 import { fitFrame } from '@/lacrosse/field';
 import type { Lineup } from '@/lacrosse/lineup';
 import type { Player } from '@/lacrosse/roster';
@@ -30,7 +30,7 @@ function PosterContent({
   roster,
   canvas,
 }: LineupPosterProps & { canvas: PosterCanvas }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { width, height, unit } = canvas;
   const entries = lineup.formation.slots.map((slot) => ({
     slot,

@@ -1,17 +1,16 @@
 import { uniq } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ExportPage } from '@/components/export';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/sheet';
+import { useLanguage, useTranslator } from '@/hooks/use-language';
 import { useEditWorkingLineup, useSavedLineups, useWorkingLineup } from '@/hooks/use-lineups';
 import { showToast } from '@/hooks/use-notices';
 import { useRoster } from '@/hooks/use-players';
-import { useLanguage } from '@/hooks/use-settings';
 import { useSetMode, useTeam } from '@/hooks/use-teams';
 import { isSameVariant, MODES } from '@/lacrosse/formats';
 import {
@@ -33,7 +32,7 @@ import { SaveLineupPage } from './SaveLineupPage';
 type PageName = 'formations' | 'save' | 'saved' | 'export';
 
 export function LineupScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const language = useLanguage();
   const team = useTeam();
   const roster = useRoster();

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NamePage, useCloseSheet } from '@/components/sheet';
+import { useTranslator } from '@/hooks/use-language';
 import { useEditWorkingLineup, useSaveLineup, type WorkingLineup } from '@/hooks/use-lineups';
 import { showToast } from '@/hooks/use-notices';
 
@@ -13,7 +13,7 @@ export function SaveLineupPage({
   lineup: WorkingLineup;
   suggestedName: string;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const saveLineup = useSaveLineup();
   const editLineup = useEditWorkingLineup();
   const closeSheet = useCloseSheet();

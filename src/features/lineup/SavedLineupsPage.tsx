@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FieldThumbnail } from '@/components/field';
 import { SavedItemsPage, useCloseSheet } from '@/components/sheet';
+import { useLanguage, useTranslator } from '@/hooks/use-language';
 import {
   useDeleteLineup,
   useOpenLineup,
@@ -11,13 +11,12 @@ import {
   type WorkingLineup,
 } from '@/hooks/use-lineups';
 import { showToast } from '@/hooks/use-notices';
-import { useLanguage } from '@/hooks/use-settings';
 import { describeVariant } from '@/i18n/labels';
 import { getFormationName } from '@/lacrosse/lineup';
 import { joinDetails } from '@/lib/text';
 
 export function SavedLineupsPage(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const language = useLanguage();
   const lineups = useSavedLineups();
   const openLineup = useOpenLineup();

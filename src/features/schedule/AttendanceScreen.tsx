@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/sheet';
 import { useAttendance, useEvent, useSaveAttendance } from '@/hooks/use-events';
 import { useGameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useRoster } from '@/hooks/use-players';
 import { formatStamp, getEventTitle } from '@/i18n/labels';
 import type { Timing } from '@/lacrosse/formats';
@@ -38,7 +38,7 @@ function describeAttendance(
 
 /** The detail screen of a training, and the attendance screen of a game. */
 export function AttendanceScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
   const event = useEvent(eventId);
   const attendance = useAttendance(eventId);
@@ -107,7 +107,7 @@ function AttendanceRow({
   onSave,
   onEditTimes,
 }: AttendanceRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const entry = stored ?? createFullAttendance(player.id);
   return (
     <PlayerRow

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmPage } from '@/components/sheet';
 import { useAppearances, useGameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { getEventTitle } from '@/i18n/labels';
 import { formatScore } from '@/lacrosse/game';
 import { isPlayed, type ScheduleEntry } from '@/lacrosse/schedule';
@@ -18,7 +18,7 @@ export function DeleteEventPage({
   onConfirm,
   children,
 }: DeleteEventPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const record = useGameRecord(event.id);
   const ratingCount = useAppearances(event.id)?.filter(({ rating }) => rating !== null).length ?? 0;
   const message =

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/Card';
@@ -10,6 +9,7 @@ import { Row } from '@/components/Row';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { SPACE } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { EVENT_TYPES, isPlayed, type ScheduleEntry } from '@/lacrosse/schedule';
 import { toggleItem } from '@/lib/collections';
 
@@ -24,7 +24,7 @@ interface EventFieldsProps {
 }
 
 function RepeatFields({ form, onChange }: EventFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <>
       <View style={styles.weekdays}>
@@ -54,7 +54,7 @@ function RepeatFields({ form, onChange }: EventFieldsProps): ReactElement {
 }
 
 export function EventFields({ form, onChange, event }: EventFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const hasStarted = event !== undefined && isPlayed(event);
   const isRepeating = form.weekdays.length > 0;
   const nameKey = form.type === 'game' ? 'opponent' : 'title';

@@ -2,7 +2,6 @@ import { isValid } from 'date-fns/isValid';
 import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
@@ -18,6 +17,7 @@ import {
   useUpdateEvent,
   type SeriesScope,
 } from '@/hooks/use-events';
+import { useTranslator } from '@/hooks/use-language';
 import { selectDay } from '@/hooks/use-selected-day';
 import { createEventDetails, type ScheduleEntry } from '@/lacrosse/schedule';
 import { parseStartAt } from '@/lib/dates';
@@ -60,7 +60,7 @@ function EventEditor({
   event?: ScheduleEntry;
   initialForm: EventForm;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [id] = useState(() => event?.id ?? randomUUID());
   const { draft, updateDraft, isEdited } = useDraft(() => initialForm);
   const { discardPrompt, leaveScreen } = useDiscardGuard(isEdited);

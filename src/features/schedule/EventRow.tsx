@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge, RESULT_TONES } from '@/components/Badge';
 import { Row } from '@/components/Row';
+import { useTranslator } from '@/hooks/use-language';
 import { formatStartTime, getEventTitle } from '@/i18n/labels';
 import { formatScore, getResult } from '@/lacrosse/game';
 import type { ScheduleEntry } from '@/lacrosse/schedule';
@@ -28,7 +28,7 @@ function getStatusBadge(
 }
 
 export function EventRow({ event }: { event: ScheduleEntry }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const isGame = event.type === 'game';
   return (
     <Row

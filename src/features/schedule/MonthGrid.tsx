@@ -3,13 +3,13 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layout-styles';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { selectDay } from '@/hooks/use-selected-day';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatDate } from '@/i18n/labels';
@@ -34,7 +34,7 @@ function DayCell({
   hasGame,
   hasTraining,
 }: DayCellProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const day = parseStartAt(dayKey);
   const label = joinDetails(
@@ -80,7 +80,7 @@ interface MonthGridProps {
 
 /** A solid dot marks a game and a ring marks a training. Weeks start on Sunday. */
 export function MonthGrid({ selectedDay, today, eventsByDay }: MonthGridProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const days = eachDayOfInterval({
     start: startOfMonth(selectedDay),

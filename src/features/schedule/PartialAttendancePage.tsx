@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
+import { useTranslator } from '@/hooks/use-language';
 import { formatStamp } from '@/i18n/labels';
 import type { Timing } from '@/lacrosse/formats';
 import type { Attendance, Stamp } from '@/lacrosse/game';
@@ -24,7 +24,7 @@ export function PartialAttendancePage({
   timing,
   onChange,
 }: PartialAttendancePageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const closeSheet = useCloseSheet();
   // An option is a shift index at two shifts per period: the start or the middle of a period.
   const getStamp = (option: number): Stamp => getShiftStamp(timing, 2, option);

@@ -2,7 +2,6 @@ import { addMonths } from 'date-fns/addMonths';
 import { groupBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -15,6 +14,7 @@ import { Screen } from '@/components/Screen';
 import { SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { useMonthEvents } from '@/hooks/use-events';
 import { useStartUnscheduledGame } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { selectDay, useSelectedDay } from '@/hooks/use-selected-day';
 import { formatDate } from '@/i18n/labels';
 import type { EventType } from '@/lacrosse/schedule';
@@ -36,7 +36,7 @@ function useToday(): Date {
 }
 
 export function ScheduleScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const today = useToday();
   const day = useSelectedDay((state) => state.day) ?? today;
   const events = useMonthEvents(day);

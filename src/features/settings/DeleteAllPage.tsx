@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmPage } from '@/components/sheet';
 import { TextField } from '@/components/TextField';
+import { useTranslator } from '@/hooks/use-language';
 import { useDeleteAllData } from '@/hooks/use-settings';
 import { normalizeText } from '@/lib/text';
 
@@ -10,7 +10,7 @@ import { normalizeText } from '@/lib/text';
 const CONFIRMATION_WORDS = ['DELETE', '삭제'];
 
 export function DeleteAllPage(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const deleteAllData = useDeleteAllData();
   const [text, setText] = useState('');
   const isConfirmed = CONFIRMATION_WORDS.includes(normalizeText(text).toUpperCase());

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/Badge';
 import { RowGroup } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { useTranslator } from '@/hooks/use-language';
 import { usePurchases } from '@/hooks/use-purchases';
 import { findById } from '@/lib/collections';
 
@@ -13,7 +13,7 @@ const PRODUCT_ICONS = [
 ] as const;
 
 export function PurchasesSection(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const purchases = usePurchases();
   if (!purchases) return null;
   return (

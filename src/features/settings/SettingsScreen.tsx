@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -15,6 +14,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/sheet';
 import { THEME_PREFERENCES } from '@/constants/preferences';
+import { useTranslator } from '@/hooks/use-language';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { useSetDefaultMode } from '@/hooks/use-teams';
 import { useColors } from '@/hooks/use-theme';
@@ -25,7 +25,7 @@ import { PurchasesSection } from './PurchasesSection';
 
 /** `children` are the sections that other features contribute. */
 export function SettingsScreen({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { FormatField } from '@/components/FormatField';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/sheet';
+import { useTranslator } from '@/hooks/use-language';
 
 import { TeamFields } from './TeamFields';
 import { useTeamForm } from './use-team-form';
 
 export function NewTeamScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const form = useTeamForm();
   const { discardPrompt, leaveScreen } = useDiscardGuard(form.isEdited);
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +11,7 @@ import { layout } from '@/components/layout-styles';
 import { NoticeHost } from '@/components/NoticeHost';
 import { FIXED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { useUpdateSettings } from '@/hooks/use-settings';
 import { createThemedStyles } from '@/hooks/use-theme';
 
@@ -19,7 +19,7 @@ import { TeamFields } from './TeamFields';
 import { useTeamForm } from './use-team-form';
 
 export function SetupScreen({ restoreLink }: { restoreLink: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const form = useTeamForm();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,13 +9,14 @@ import { layout } from '@/components/layout-styles';
 import { NameField } from '@/components/NameField';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { MODES } from '@/lacrosse/formats';
 
 import type { TeamForm } from './use-team-form';
 
 export function TeamFields({ form }: { form: TeamForm }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const { draft, updateDraft, isSubmitted } = form;
   return (

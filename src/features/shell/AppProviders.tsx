@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { FONT_FAMILIES } from '@/constants/typography';
 import { DatabaseContext } from '@/hooks/use-database';
+import { LanguageContext } from '@/hooks/use-language';
 import { useStartup } from '@/hooks/use-startup';
 import { i18n, resolveLanguage } from '@/i18n';
 
@@ -32,19 +33,20 @@ function StartupGate({ children }: { children: ReactNode }): ReactNode {
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
 
   if (startup.status === 'loading' || !(areFontsLoaded || fontError)) return null;
-  if (startup.status === 'failed') {
-    return (
-      <ErrorScreen
-        kind={startup.isNewerDatabase ? 'newerDatabase' : 'database'}
-        error={startup.error}
-        onRetry={startup.retry}
-      />
-    );
-  }
   return (
-    <DatabaseContext value={startup.database}>
-      <WorkspaceProviders workspace={startup.workspace}>{children}</WorkspaceProviders>
-    </DatabaseContext>
+    <LanguageContext value={language}>
+      {startup.status === 'failed' ? (
+        <ErrorScreen
+          kind={startup.isNewerDatabase ? 'newerDatabase' : 'database'}
+          error={startup.error}
+          onRetry={startup.retry}
+        />
+      ) : (
+        <DatabaseContext value={startup.database}>
+          <WorkspaceProviders workspace={startup.workspace}>{children}</WorkspaceProviders>
+        </DatabaseContext>
+      )}
+    </LanguageContext>
   );
 }
 

@@ -1,6 +1,5 @@
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { BrandMark } from '@/components/BrandMark';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { layout } from '@/components/layout-styles';
+import { useTranslator } from '@/hooks/use-language';
 import { useColors } from '@/hooks/use-theme';
 
 interface ErrorScreenProps {
@@ -18,7 +18,7 @@ interface ErrorScreenProps {
 }
 
 export function ErrorScreen({ kind, error, onRetry, children }: ErrorScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   useEffect(() => void hideAsync(), []);
   return (

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,6 +8,7 @@ import { layout } from '@/components/layout-styles';
 import { Touchable } from '@/components/Touchable';
 import { SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { useLiveGame } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useUpdateSettings } from '@/hooks/use-settings';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { getGameTitle } from '@/i18n/labels';
@@ -17,7 +17,7 @@ import { joinDetails } from '@/lib/text';
 
 /** Returns to the live game from any tab, switching to its team. */
 export function ResumeStrip(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const game = useLiveGame();
   const updateSettings = useUpdateSettings();

@@ -2,15 +2,15 @@ import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { goBack } from '@/hooks/navigation';
+import { useTranslator } from '@/hooks/use-language';
 
 import { ErrorScreen } from './ErrorScreen';
 
 function ScreenFallback({ error, resetErrorBoundary }: FallbackProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <ErrorScreen
       kind="render"

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout-styles';
 import { Touchable } from '@/components/Touchable';
+import { useTranslator } from '@/hooks/use-language';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { ResumeStrip } from './ResumeStrip';
@@ -35,7 +35,7 @@ interface TabButtonProps {
 }
 
 function TabButton({ name, isActive, onSelect }: TabButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const color = isActive ? 'ink' : 'inkMuted';
   return (

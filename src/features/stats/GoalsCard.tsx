@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
 import { layout } from '@/components/layout-styles';
 import { LegendItem } from '@/components/LegendItem';
+import { useTranslator } from '@/hooks/use-language';
 import { useColors } from '@/hooks/use-theme';
 import { formatScore } from '@/lacrosse/game';
 import type { FinalScore, SeasonRecord } from '@/lacrosse/season';
@@ -55,7 +55,7 @@ export function GoalsCard({
   record: SeasonRecord;
   results: FinalScore[];
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   const { goalsFor, goalsAgainst } = record;
   return (

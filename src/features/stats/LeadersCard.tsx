@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +9,7 @@ import { layout } from '@/components/layout-styles';
 import { Meter } from '@/components/Meter';
 import { PlayerRow } from '@/components/PlayerRow';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { rankPlayers, type BoxScore } from '@/lacrosse/game';
 
@@ -17,7 +17,7 @@ const LEADER_STATS = ['goals', 'assists', 'groundBalls', 'saves'] as const;
 const LEADER_COUNT = 5;
 
 export function LeadersCard({ boxScore }: { boxScore: BoxScore }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const players = useAllPlayers();
   const [statKey, setStatKey] = useState<(typeof LEADER_STATS)[number]>('goals');
   const leaders = rankPlayers(boxScore, players, statKey).slice(0, LEADER_COUNT);

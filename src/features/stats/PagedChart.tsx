@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BarChartPropsType, LineChartPropsType } from 'react-native-gifted-charts';
 
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { layout } from '@/components/layout-styles';
 import { SPACE } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
+import { useTranslator } from '@/hooks/use-language';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useColors } from '@/hooks/use-theme';
 import { formatDate } from '@/i18n/labels';
@@ -49,7 +49,7 @@ export function PagedChart<Game extends GameHeading>({
   legend,
   testID,
 }: PagedChartProps<Game>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   const [size, handleLayout] = useLayoutSize();
   const [pagesBack, setPagesBack] = useState(0);

@@ -1,12 +1,12 @@
 import { uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { FigureGrid } from '@/components/Figure';
+import { useTranslator } from '@/hooks/use-language';
 import {
   usePlayerRatings,
   useSeasonStats,
@@ -57,7 +57,7 @@ function RatingsChart({
 }
 
 function TotalsCard({ player, stats }: { player: Player; stats: SeasonStats }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { mode } = useTeam();
   const line = getStatLine(stats.boxScore, player.id);
   const gameCount = stats.gameCountByPlayer[player.id] ?? 0;
@@ -83,7 +83,7 @@ function TotalsCard({ player, stats }: { player: Player; stats: SeasonStats }): 
 }
 
 export function PlayerSeasonCards({ player }: { player: Player }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const stats = useSeasonStats();
   const ratings = usePlayerRatings(player.id);
   if (!stats || !ratings) return null;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,12 +7,13 @@ import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
 import { layout } from '@/components/layout-styles';
 import { SPACE } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { getResult } from '@/lacrosse/game';
 import type { SeasonRecord } from '@/lacrosse/season';
 import { formatPercentage } from '@/lib/text';
 
 export function RecordCard({ record }: { record: SeasonRecord }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { win, draw, loss } = record.resultCounts;
   return (
     <Card title={t('stats.record')}>

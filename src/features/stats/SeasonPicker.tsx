@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Row';
 import { Sheet, SheetPage } from '@/components/sheet';
+import { useTranslator } from '@/hooks/use-language';
 import { useSeasonName } from '@/hooks/use-season-name';
 import { useSeasonScope, useSelectSeason } from '@/hooks/use-stats';
 import { useActiveTeam } from '@/hooks/use-teams';
@@ -15,7 +15,7 @@ const MAX_LABEL_WIDTH_EM = 9;
 
 /** A plain label while the team has only one season. */
 export function SeasonPicker(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { seasons } = useActiveTeam();
   const { seasonId } = useSeasonScope();
   const selectSeason = useSelectSeason();

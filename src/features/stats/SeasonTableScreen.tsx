@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BoxScoreTables } from '@/components/BoxScoreTables';
 import { Screen } from '@/components/Screen';
+import { useTranslator } from '@/hooks/use-language';
 import { useSeasonStats } from '@/hooks/use-stats';
 import { useActiveTeam } from '@/hooks/use-teams';
 
 import { SeasonPicker } from './SeasonPicker';
 
 export function SeasonTableScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { team, players } = useActiveTeam();
   const stats = useSeasonStats();
   return (

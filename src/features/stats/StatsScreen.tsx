@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit/math';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 
 import { BannerArea } from '@/components/BannerArea';
@@ -9,6 +8,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { FIXED_COLORS } from '@/constants/colors';
+import { useTranslator } from '@/hooks/use-language';
 import { useSeasonStats } from '@/hooks/use-stats';
 import { useColors } from '@/hooks/use-theme';
 import { traceCircle } from '@/lacrosse/field';
@@ -21,7 +21,7 @@ import { RecordCard } from './RecordCard';
 import { SeasonPicker } from './SeasonPicker';
 
 export function StatsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const stats = useSeasonStats();
   const record = stats && summarizeRecord(stats.results);
   return (

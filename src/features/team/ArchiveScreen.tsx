@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -8,12 +7,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { layout } from '@/components/layout-styles';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Screen } from '@/components/Screen';
+import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 
 import { useBringBackPlayer } from './use-bring-back-player';
 
 export function ArchiveScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const archived = useAllPlayers().filter((player) => player.archived);
   const bringBackPlayer = useBringBackPlayer();
   return (

@@ -1,6 +1,5 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AlertText } from '@/components/AlertText';
@@ -8,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layout-styles';
 import { Input } from '@/components/TextField';
 import { TOUCH_TARGET } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { useColors } from '@/hooks/use-theme';
 import { MAX_ATTRIBUTE, MIN_ATTRIBUTE, type Attribute } from '@/lacrosse/roster';
 
@@ -20,7 +20,7 @@ interface AttributeFieldProps {
 }
 
 export function AttributeField({ attribute, text, onChange }: AttributeFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   const label = t(`attributes.${attribute}`);
   const value = parseAttribute(text);

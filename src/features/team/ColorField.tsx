@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/layout-styles';
@@ -7,6 +6,7 @@ import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
 import { JERSEY_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { parseHexColor } from '@/lib/color';
 
@@ -20,7 +20,7 @@ export function ColorField({
   color: string;
   onChange: (color: string) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const [typedText, setTypedText] = useState<string | null>(null);
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -11,6 +10,7 @@ import { PlayerRow } from '@/components/PlayerRow';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/sheet';
 import { useDraft } from '@/hooks/use-draft';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { useRoster } from '@/hooks/use-players';
 import { useActiveTeam, useStartSeason } from '@/hooks/use-teams';
@@ -24,7 +24,7 @@ function suggestSeasonName(currentName: string): string {
 }
 
 export function NewSeasonScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { seasons } = useActiveTeam();
   const roster = useRoster();
   const startSeason = useStartSeason();

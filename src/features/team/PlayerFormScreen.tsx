@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
@@ -13,6 +12,7 @@ import { PlayerFields } from '@/components/PlayerFields';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/sheet';
 import { useDraft } from '@/hooks/use-draft';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { useRoster, useSavePlayers } from '@/hooks/use-players';
 import { validateName } from '@/lacrosse/names';
@@ -23,7 +23,7 @@ import { AttributeField } from './AttributeField';
 import { convertToForm, createEmptyForm, parseAttributes, parsePlayerForm } from './player-form';
 
 export function PlayerFormScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { playerId } = useLocalSearchParams<{ playerId?: string }>();
   const roster = useRoster();
   const existing = findById(roster, playerId);

@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { ConfirmPage, Sheet, useCloseSheet } from '@/components/sheet';
 import { goBack } from '@/hooks/navigation';
 import { clearUndoStacks } from '@/hooks/use-game-log';
+import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers, useHasGameHistory, useRemovePlayer } from '@/hooks/use-players';
 import { useTeam } from '@/hooks/use-teams';
 import { describePositions } from '@/i18n/labels';
@@ -30,7 +30,7 @@ interface PlayerScreenProps {
 }
 
 export function PlayerScreen({ sections }: PlayerScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { playerId } = useLocalSearchParams<{ playerId: string }>();
   const team = useTeam();
   const player = findById(useAllPlayers(), playerId);
@@ -95,7 +95,7 @@ export function PlayerScreen({ sections }: PlayerScreenProps): ReactElement {
 }
 
 function RemovePlayerPage({ player }: { player: Player }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const hasHistory = useHasGameHistory(player.id);
   const removePlayer = useRemovePlayer();
   const closeSheet = useCloseSheet();

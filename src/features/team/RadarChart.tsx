@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
+import { useTranslator } from '@/hooks/use-language';
 import { useColors } from '@/hooks/use-theme';
 import { ATTRIBUTES, MAX_ATTRIBUTE, type Attribute, type Attributes } from '@/lacrosse/roster';
 import { buildPolylinePath, type Point } from '@/lib/geometry';
@@ -34,7 +34,7 @@ const GRID_PATH = [
 
 /** The axis labels state every value, so they are also the chart's text equivalent. */
 export function RadarChart({ attributes }: { attributes: Attributes }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   return (
     <View testID="radar-chart" style={styles.chart}>

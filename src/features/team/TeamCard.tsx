@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -11,12 +10,13 @@ import { layout } from '@/components/layout-styles';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Touchable } from '@/components/Touchable';
 import { SPACE } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { describeTiming, describeVariant } from '@/i18n/labels';
 import { getTeamTiming, type Team } from '@/lacrosse/team';
 import { joinDetails } from '@/lib/text';
 
 export function TeamCard({ team, playerCount }: { team: Team; playerCount: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View style={styles.header}>
       <Touchable

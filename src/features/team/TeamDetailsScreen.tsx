@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Card, RowGroup } from '@/components/Card';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { ConfirmPage, Sheet, useCloseSheet, useDiscardGuard } from '@/components/sheet';
 import { TimingFields } from '@/components/TimingFields';
 import { useDraft } from '@/hooks/use-draft';
+import { useTranslator } from '@/hooks/use-language';
 import {
   useActiveTeam,
   useDeleteTeam,
@@ -24,7 +24,7 @@ import { validateName } from '@/lacrosse/names';
 import { getTeamTiming } from '@/lacrosse/team';
 
 export function TeamDetailsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { team, seasons } = useActiveTeam();
   const updateTeam = useUpdateTeam();
   const { draft, updateDraft, isEdited, isSubmitted, markSubmitted } = useDraft(() => ({
@@ -93,7 +93,7 @@ export function TeamDetailsScreen(): ReactElement {
 }
 
 function DeleteTeamPage({ onDeleted }: { onDeleted: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const team = useTeam();
   const hasOtherTeams = useTeamList().length > 1;
   const counts = useTeamCounts();

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -15,6 +14,7 @@ import { PlayerRow } from '@/components/PlayerRow';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/sheet';
+import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers, useRoster } from '@/hooks/use-players';
 import { useTeam } from '@/hooks/use-teams';
 import { useColors } from '@/hooks/use-theme';
@@ -24,7 +24,7 @@ import { TeamCard } from './TeamCard';
 import { TeamSwitcherPage } from './TeamSwitcherPage';
 
 export function TeamScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const team = useTeam();
   const roster = useRoster();
   const archivedCount = useAllPlayers().length - roster.length;

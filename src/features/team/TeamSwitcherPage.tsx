@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Jersey } from '@/components/field';
 import { Row } from '@/components/Row';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
+import { useTranslator } from '@/hooks/use-language';
 import { useSwitchTeam, useTeam, useTeamList } from '@/hooks/use-teams';
 import { describeVariant } from '@/i18n/labels';
 
 export function TeamSwitcherPage(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const activeTeam = useTeam();
   const teams = useTeamList();
   const closeSheet = useCloseSheet();

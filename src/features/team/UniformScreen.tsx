@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -13,6 +12,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { useDiscardGuard } from '@/components/sheet';
 import { SPACE } from '@/constants/layout';
 import { useDraft } from '@/hooks/use-draft';
+import { useTranslator } from '@/hooks/use-language';
 import { useSaveUniform, useTeam } from '@/hooks/use-teams';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { PATTERNS, UNIFORM_PRESETS, type Uniform } from '@/lacrosse/uniform';
@@ -39,7 +39,7 @@ function JerseyOption({ uniform, onSelect, ...props }: JerseyOptionProps): React
 }
 
 export function UniformScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const team = useTeam();
   const saveUniform = useSaveUniform();

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Sheet, SheetPage } from '@/components/sheet';
 import { useAllEvents } from '@/hooks/use-events';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { useRoster } from '@/hooks/use-players';
 import { useSeasonName } from '@/hooks/use-season-name';
@@ -27,7 +27,7 @@ type ExportKind = keyof typeof EXPORT_ICONS;
 const EXPORT_KINDS = Object.keys(EXPORT_ICONS) as ExportKind[];
 
 export function ExportSection(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <RowGroup title={t('lineup.export')}>
@@ -48,7 +48,7 @@ export function ExportSection(): ReactElement {
 }
 
 function FileExportsPage(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { team, players } = useActiveTeam();
   const roster = useRoster();
   const stats = useSeasonStats();

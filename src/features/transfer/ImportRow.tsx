@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Row, type RowProps } from '@/components/Row';
+import { useTranslator } from '@/hooks/use-language';
 import { joinDetails } from '@/lib/text';
 
 interface ImportRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'leading'> {
@@ -23,7 +23,7 @@ export function ImportRow({
   onEdit,
   ...props
 }: ImportRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <Row
       {...props}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslator } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
 import { describeViolation } from '@/i18n/labels';
 import { convertToViolation, RuleViolationError } from '@/lacrosse/rule-violation';
@@ -35,7 +35,7 @@ export function useImport<Result>(
   maxBytes: number,
   onParsed: (result: Result) => void,
 ): Import<Result> {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { files } = useServices();
   const { mutate, error, isPending } = useMutation({
     mutationFn: (parse: () => Promise<Result | null>) => parse(),

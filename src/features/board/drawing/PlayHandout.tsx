@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Poster, type PosterCanvas } from '@/components/export';
 import { Field, GraphicText, useProjection } from '@/components/field';
 import { LIGHT_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { resolveMotion, type BoardContent } from '@/lacrosse/board';
 import { fitFrame } from '@/lacrosse/field';
 import type { Team } from '@/lacrosse/team';
@@ -81,7 +81,7 @@ function StepPanels({
 }
 
 export function PlayHandout(props: PlayHandoutProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { size, board, team } = props;
   return (
     <Poster

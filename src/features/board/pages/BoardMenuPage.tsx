@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ExportPage } from '@/components/export';
 import { Row } from '@/components/Row';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { ConfirmPage, SheetPage, useCloseSheet } from '@/components/sheet';
+import { useTranslator } from '@/hooks/use-language';
 import { useTeam } from '@/hooks/use-teams';
 import { isPlayEmpty, type BoardContent } from '@/lacrosse/board';
 import { FIELD_VIEWS, type FieldView } from '@/lacrosse/field';
@@ -22,7 +22,7 @@ export function BoardMenuPage({
   editor: BoardEditor;
   onOpened: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const team = useTeam();
   const closeSheet = useCloseSheet();
   const { draft } = editor;

@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FieldThumbnail } from '@/components/field';
 import { Row } from '@/components/Row';
 import { SavedItemsPage, SheetPage } from '@/components/sheet';
 import { useDeleteBoard, useSavedBoards } from '@/hooks/use-boards';
-import { useLanguage } from '@/hooks/use-settings';
+import { useLanguage, useTranslator } from '@/hooks/use-language';
 import { useTeam } from '@/hooks/use-teams';
 import { describeVariant } from '@/i18n/labels';
 import { isStroke, listPieces, listStarterPlays, type BoardContent } from '@/lacrosse/board';
@@ -39,7 +38,7 @@ function describeBoard(t: TFunction, board: BoardContent): string {
 }
 
 export function SavedBoardsPage({ onOpen, onBack }: LibraryPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const boards = useSavedBoards();
   const deleteBoard = useDeleteBoard();
   const { saveBoard, limitPage } = useLimitedSave();
@@ -61,7 +60,7 @@ export function SavedBoardsPage({ onOpen, onBack }: LibraryPageProps): ReactElem
 }
 
 export function StarterPlaysPage({ onOpen, onBack }: LibraryPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const plays = listStarterPlays(useTeam().mode, useLanguage());
   return (
     <SheetPage title={t('board.starterPlays')} onBack={onBack}>

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FieldThumbnail } from '@/components/field';
 import { Row } from '@/components/Row';
 import { SheetPage } from '@/components/sheet';
+import { useLanguage, useTranslator } from '@/hooks/use-language';
 import { useSavedLineups, useWorkingLineup } from '@/hooks/use-lineups';
-import { useLanguage } from '@/hooks/use-settings';
 import { describeVariant } from '@/i18n/labels';
 import { getFormationName } from '@/lacrosse/lineup';
 import { joinDetails } from '@/lib/text';
@@ -21,7 +20,7 @@ export function LoadLineupPage({
   editor: BoardEditor;
   onBack: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const language = useLanguage();
   const working = useWorkingLineup();
   const saved = useSavedLineups() ?? [];

@@ -1,15 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NamePage, useCloseSheet } from '@/components/sheet';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 
 import type { BoardEditor } from '../use-board-editor';
 import { useLimitedSave } from './use-limited-save';
 
 export function SaveBoardPage({ editor }: { editor: BoardEditor }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { saveBoard, limitPage } = useLimitedSave();
   const closeSheet = useCloseSheet();
   const [newId] = useState(randomUUID);

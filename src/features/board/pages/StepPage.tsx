@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
 import { TextField } from '@/components/TextField';
+import { useTranslator } from '@/hooks/use-language';
 import type { BoardAction } from '@/lacrosse/board';
 import { countCodePoints, normalizeText } from '@/lib/text';
 
@@ -13,7 +13,7 @@ import type { BoardEditor } from '../use-board-editor';
 const MAX_CAPTION_LENGTH = 80;
 
 export function StepPage({ editor, step }: { editor: BoardEditor; step: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const closeSheet = useCloseSheet();
   const { captions } = editor.draft;
   const [text, setText] = useState(captions[step]);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -9,6 +8,7 @@ import { PlayerGrid } from '@/components/PlayerGrid';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { NamePage, SheetPage } from '@/components/sheet';
 import { useFormations } from '@/hooks/use-formations';
+import { useTranslator } from '@/hooks/use-language';
 import { useRoster } from '@/hooks/use-players';
 import {
   createPlayerTemplate,
@@ -29,7 +29,7 @@ export function TokensPage({
   editor: BoardEditor;
   onSelect: (template: PieceTemplate) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const roster = useRoster();
   const formations = useFormations(editor.draft);
   const placeLineup = usePlaceLineup(editor);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
@@ -7,13 +6,14 @@ import { Stepper } from '@/components/Stepper';
 import { useDraft } from '@/hooks/use-draft';
 import { clearUndoStacks } from '@/hooks/use-game-log';
 import { useEnterFinalScore, type GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useTeam } from '@/hooks/use-teams';
 import type { Score } from '@/lacrosse/game';
 
 const MAX_SCORE = 99;
 
 export function FinalScorePage({ record: { game, event } }: { record: GameRecord }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const team = useTeam();
   const enterFinalScore = useEnterFinalScore(game.id);
   const closeSheet = useCloseSheet();

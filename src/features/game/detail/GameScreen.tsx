@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -10,6 +9,7 @@ import { ExportPage } from '@/components/export';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/sheet';
 import { useStartGame, type GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useActiveTeam } from '@/hooks/use-teams';
 import { getEventTitle } from '@/i18n/labels';
@@ -28,7 +28,7 @@ interface GameScreenProps {
 }
 
 export function GameScreen({ record, playingTimeCard }: GameScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, event, log } = record;
   const { team, players } = useActiveTeam();
   const isLocked = useIsModeLocked(game);

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layout-styles';
 import { SectionLabel } from '@/components/SectionLabel';
+import { useTranslator } from '@/hooks/use-language';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useColors } from '@/hooks/use-theme';
 
@@ -14,7 +14,7 @@ const MAX_BAR_WIDTH = 16;
 
 /** One bar per goal: above the axis while we lead, below it while we trail. */
 export function LeadChart({ leads }: { leads: { period: number; lead: number }[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const colors = useColors();
   const [size, handleLayout] = useLayoutSize();
   const width = size?.width ?? 0;

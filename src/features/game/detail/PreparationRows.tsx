@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Sheet, SheetPage } from '@/components/sheet';
 import { useSetStartingLineup, type GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useSavedLineups } from '@/hooks/use-lineups';
 import { useRoster } from '@/hooks/use-players';
 import { describeTiming } from '@/i18n/labels';
@@ -19,7 +19,7 @@ import { TimingPage } from '../TimingPage';
 
 /** The optional choices before a game. */
 export function PreparationRows({ record }: { record: GameRecord }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, plan } = record;
   const roster = useRoster();
   const lineups = (useSavedLineups() ?? []).filter(({ formation }) =>

@@ -1,7 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -12,6 +11,7 @@ import { layout } from '@/components/layout-styles';
 import { Sheet } from '@/components/sheet';
 import { useGameLogWriter } from '@/hooks/use-game-log';
 import { useAppearances, type GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useAllPlayers } from '@/hooks/use-players';
 import {
@@ -29,7 +29,7 @@ import { LogEntry } from '../log/LogList';
 const RECENT_EVENT_COUNT = 5;
 
 export function BoxScoreCard({ record: { game, log } }: { record: GameRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const players = useAllPlayers();
   const appearances = useAppearances(game.id);
   if (!appearances || log.every(({ period, playerId }) => period === null && playerId === null))
@@ -50,7 +50,7 @@ export function BoxScoreCard({ record: { game, log } }: { record: GameRecord }):
 }
 
 export function ReviewCard({ game }: { game: Game }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const players = useAllPlayers();
   const appearances = useAppearances(game.id) ?? [];
   const rated = players.flatMap((player) => {
@@ -76,7 +76,7 @@ export function ReviewCard({ game }: { game: Game }): ReactNode {
 }
 
 export function LogCard({ record }: { record: GameRecord }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, log } = record;
   const writer = useGameLogWriter(game.id);
   const isLocked = useIsModeLocked(game);

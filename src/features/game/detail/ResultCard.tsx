@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { Card } from '@/components/Card';
 import { layout } from '@/components/layout-styles';
 import { StatTable } from '@/components/StatTable';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useActiveTeam } from '@/hooks/use-teams';
 import { getPeriodLabel } from '@/i18n/labels';
 import {
@@ -29,7 +29,7 @@ export function ResultCard({
   record: GameRecord;
   children: ReactNode;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { team, players } = useActiveTeam();
   const result = getResult(game);
   const periodScores = countScoreByPeriod(log, game.period);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Poster, type PosterCanvas } from '@/components/export';
@@ -7,6 +6,7 @@ import { GraphicText } from '@/components/field';
 import { layout } from '@/components/layout-styles';
 import { FIXED_COLORS } from '@/constants/colors';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { formatDate, getPeriodLabel, getStatLabel } from '@/i18n/labels';
 import {
   buildBoxScore,
@@ -38,7 +38,7 @@ function ScorePanels({
   team,
   canvas: { width, height, unit },
 }: PartProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const panelWidth = (width - 16 * unit) / 2;
   const sides = [
     {
@@ -90,7 +90,7 @@ function ScorePanels({
 }
 
 function PeriodScores({ record: { game, log }, canvas: { width, unit } }: PartProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const scores = countScoreByPeriod(log, game.period);
   const maxWidth = (width / scores.length) * 0.9;
   return (
@@ -115,7 +115,7 @@ function StatLists({
   players,
   canvas: { width, height, unit },
 }: PartProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const boxScore = buildBoxScore(tallyLog(log));
   const lists = LISTED_STATS.map((key) => ({
     key,
@@ -159,7 +159,7 @@ function StatLists({
 }
 
 export function ResultPoster(props: ResultPosterProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { size, team, record } = props;
   const subtitle = joinDetails(
     t('game.finalScore'),

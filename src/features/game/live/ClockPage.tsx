@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
 import { useDraft } from '@/hooks/use-draft';
 import { useCorrectClock } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { readClock, type Game } from '@/lacrosse/game';
 
 import { StampFields } from '../log/TimeFields';
 
 export function ClockPage({ game }: { game: Game }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const correctClock = useCorrectClock(game.id);
   const closeSheet = useCloseSheet();
   const { draft, updateDraft, isEdited } = useDraft(() => readClock(game, Date.now()));

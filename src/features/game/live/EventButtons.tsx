@@ -1,12 +1,12 @@
 import { chunk } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import type { ColorName } from '@/constants/colors';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { createThemedStyles, useColors } from '@/hooks/use-theme';
 import { getKindLabel } from '@/i18n/labels';
 import type { Mode } from '@/lacrosse/formats';
@@ -32,7 +32,7 @@ export function EventButtons({
   disabled,
   onPress,
 }: EventButtonsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const colors = useColors();
   const isChip = control === 'chip';

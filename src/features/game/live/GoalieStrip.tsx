@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { findGoalieId, findGoalSlotKey } from '@/lacrosse/game';
 import { findById } from '@/lib/collections';
@@ -22,7 +22,7 @@ export function GoalieStrip({
   onChangeGoalie,
   onShortcut,
 }: GoalieStripProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const goalie = findById(useAllPlayers(), findGoalieId(game, log));
   const saveCount = log.filter(
     ({ kind, playerId }) => kind === 'save' && playerId === goalie?.id,

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Row } from '@/components/Row';
 import { NamePage, SheetPage, useCloseSheet } from '@/components/sheet';
 import { useUpdateEvent } from '@/hooks/use-events';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { describeTiming } from '@/i18n/labels';
 
@@ -19,7 +19,7 @@ export function LiveMenuPage({
   record: GameRecord;
   onAddMissed: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, event } = record;
   const { showsExtraEvents } = useSettings();
   const updateSettings = useUpdateSettings();

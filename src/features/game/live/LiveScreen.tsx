@@ -1,10 +1,7 @@
-import { randomUUID } from 'expo-crypto';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
 import { Chip } from '@/components/Chip';
 import { Screen } from '@/components/Screen';
@@ -12,11 +9,11 @@ import { ConfirmPage, PersistentSheet, Sheet } from '@/components/sheet';
 import { SPACE } from '@/constants/layout';
 import { useGameLogWriter } from '@/hooks/use-game-log';
 import { useEndGame, type GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useSettings } from '@/hooks/use-settings';
 import { getEventTitle } from '@/i18n/labels';
 import { formatScore, type MatchEventDraft } from '@/lacrosse/game';
-import { startEventDraft } from '@/lacrosse/game/event-drafts';
 
 import { EventEditorPage } from '../log/EventEditorPage';
 import { LogList } from '../log/LogList';
@@ -40,8 +37,8 @@ interface LiveScreenProps {
 type Page = 'menu' | 'clock' | 'end' | MatchEventDraft;
 
 export function LiveScreen({ record, substitutionControls }: LiveScreenProps): ReactElement {
-  const { t } = useTranslation();
-  const { game, event, log } = record;
+  const t = useTranslator();
+  const { game, event } = record;
   const { showsExtraEvents } = useSettings();
   const writer = useGameLogWriter(game.id);
   const recorder = useRecorder(record, writer);
@@ -49,8 +46,7 @@ export function LiveScreen({ record, substitutionControls }: LiveScreenProps): R
   const isReadOnly = useIsModeLocked(game) || game.status !== 'live';
   const [page, setPage] = useState<Page | null>(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const startEvent = useLatestCallback(recorder.startEvent);
-  const recordShortcut = useLatestCallback(recorder.recordShortcut);
+  const { startEvent, recordShortcut } = recorder;
 
   function openRatings(): void {
     setPage(null);
@@ -114,9 +110,7 @@ export function LiveScreen({ record, substitutionControls }: LiveScreenProps): R
             {page === 'menu' && (
               <LiveMenuPage
                 record={record}
-                onAddMissed={() =>
-                  setPage(startEventDraft(randomUUID(), Date.now(), 'goal', game, log))
-                }
+                onAddMissed={() => setPage(recorder.createDraft('goal'))}
               />
             )}
             {page === 'clock' && <ClockPage game={game} />}

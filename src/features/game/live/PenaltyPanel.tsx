@@ -1,6 +1,5 @@
 import { maxBy } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
@@ -8,6 +7,7 @@ import { SPACE } from '@/constants/layout';
 import { useAlertOnRise } from '@/hooks/use-alert-on-rise';
 import { useGameClock } from '@/hooks/use-game-clock';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { countPlayerAdvantage, listActivePenalties, type MatchEvent } from '@/lacrosse/game';
 import { findById } from '@/lib/collections';
@@ -29,7 +29,7 @@ interface PenaltyPanelProps {
 }
 
 function PenaltyTimers({ record: { game, log } }: { record: GameRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const players = useAllPlayers();
   const penalties = listActivePenalties(game, log, useGameClock(game));
   const advantage = countPlayerAdvantage(penalties);

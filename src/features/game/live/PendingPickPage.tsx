@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { formatStamp } from '@/i18n/labels';
 import { getEventStamp } from '@/lacrosse/game';
@@ -19,7 +19,7 @@ interface PendingPickPageProps {
 }
 
 export function PendingPickPage({ record, pending, onPick }: PendingPickPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const scorer = findById(useAllPlayers(), pending?.goal?.playerId);
   const stamp = pending && getEventStamp(pending.goal ?? pending.draft);
   const subtitle = joinDetails(

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +9,7 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { useAlertOnRise } from '@/hooks/use-alert-on-rise';
 import { useGameClock } from '@/hooks/use-game-clock';
 import { useUpdateClock } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { getPeriodLabel } from '@/i18n/labels';
@@ -75,7 +75,7 @@ export function Scoreboard({
   onOpponentGoal,
   onEditClock,
 }: ScoreboardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const updateClock = useUpdateClock(game);
   const { period, timing } = game;

@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import type { GameLogWriter } from '@/hooks/use-game-log';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { useAllPlayers } from '@/hooks/use-players';
 import {
@@ -29,6 +30,8 @@ export interface PendingPick {
 
 export interface Recorder {
   pending: PendingPick | null;
+  /** Returns an unsaved event, stamped with the current game time. */
+  createDraft: (kind: EventKind) => MatchEventDraft;
   /** Stamps an event and asks for its player. */
   startEvent: (kind: EventKind) => void;
   pickPlayer: (playerId: string | null) => void;
@@ -39,7 +42,7 @@ export interface Recorder {
 }
 
 export function useRecorder({ game, log }: GameRecord, writer: GameLogWriter): Recorder {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const players = useAllPlayers();
   const [pending, setPending] = useState<PendingPick | null>(null);
   const lastShortcutRef = useRef({ kind: '', time: 0 });
@@ -94,9 +97,10 @@ export function useRecorder({ game, log }: GameRecord, writer: GameLogWriter): R
 
   return {
     pending,
-    startEvent,
-    pickPlayer,
-    recordShortcut,
+    createDraft,
+    startEvent: useLatestCallback(startEvent),
+    pickPlayer: useLatestCallback(pickPlayer),
+    recordShortcut: useLatestCallback(recordShortcut),
     cancelPick: () => setPending(null),
     updateEvent: (event) => saveAndAnnounce([event]),
   };

@@ -1,6 +1,5 @@
 import { without } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
@@ -10,6 +9,7 @@ import { SheetPage, useCloseSheet } from '@/components/sheet';
 import { useDraft } from '@/hooks/use-draft';
 import type { GameLogWriter } from '@/hooks/use-game-log';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { useAllPlayers } from '@/hooks/use-players';
 import { getKindLabel } from '@/i18n/labels';
@@ -38,7 +38,7 @@ interface EventEditorPageProps {
 }
 
 export function EventEditorPage({ record, event, writer }: EventEditorPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, log } = record;
   const players = useAllPlayers();
   const closeSheet = useCloseSheet();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Callout } from '@/components/Callout';
@@ -9,6 +8,7 @@ import { FormField } from '@/components/FormField';
 import { layout } from '@/components/layout-styles';
 import { Row } from '@/components/Row';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { formatStamp } from '@/i18n/labels';
 import {
@@ -44,7 +44,7 @@ export function AssistedGoalField({
   goalId,
   onChange,
 }: AssistedGoalFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const players = useAllPlayers();
   if (goals.length === 0) return <Callout message={t('errors.assistWithoutGoal')} />;
   return (
@@ -77,7 +77,7 @@ interface SlotKeyFieldProps {
 
 /** Labels each slot with the player who held it at `stamp`. */
 export function SlotKeyField({ record, draft, stamp, onChange }: SlotKeyFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const players = useAllPlayers();
   const earlierEvents = record.log.filter(
     (event) => event.id !== draft.id && compareStamps(getEventStamp(event) ?? stamp, stamp) <= 0,
@@ -109,7 +109,7 @@ export function PenaltyFields({
   penalty: Penalty;
   onChange: (penalty: Penalty) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <FormField label={t('penalties.length')}>
       <View style={layout.wrap}>

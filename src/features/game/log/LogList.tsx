@@ -1,6 +1,5 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -10,6 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import type { ColorName } from '@/constants/colors';
 import { SPACE, TOUCH_TARGET } from '@/constants/layout';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useAllPlayers } from '@/hooks/use-players';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -21,8 +21,7 @@ import { toggleItem } from '@/lib/collections';
 import { describeEventDetail } from './describe-event';
 import { buildLogRows } from './log-rows';
 
-const FIRST_PAINT_ROW_COUNT = 10;
-const ROWS_PER_PAGE = 60;
+const ROWS_PER_PAGE = 16;
 
 const KIND_COLORS: Partial<Record<EventKind, ColorName>> = {
   goal: 'positive',
@@ -48,7 +47,7 @@ export const LogEntry = memo(function LogEntry({
   disabled,
   onPress,
 }: LogEntryProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const players = useAllPlayers();
   const stamp = getEventStamp(event);
@@ -84,7 +83,7 @@ interface LogListProps {
 }
 
 export function LogList({ record, onEdit }: LogListProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const { mode, timing } = record.game;
   const isLocked = useIsModeLocked(record.game);
@@ -92,12 +91,28 @@ export function LogList({ record, onEdit }: LogListProps): ReactElement {
   const toggleFold = ({ id }: MatchEvent): void => setExpandedIds((ids) => toggleItem(ids, id));
   const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
   const rows = buildLogRows(record.log, expandedIds);
-  const shownRows = rows.slice(0, useDeferredValue(rowLimit, FIRST_PAINT_ROW_COUNT));
+  const hasEarlierRows = rows.length > rowLimit;
+  const showEarlierRows = (): void => setRowLimit(rowLimit + ROWS_PER_PAGE);
+
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+    if (hasEarlierRows && isNearEnd) showEarlierRows();
+  }
 
   // Not a FlatList, which renders every cell again when a row is added at the top.
   return (
-    <ScrollView tabIndex={0} testID="log-list" contentContainerStyle={styles.list}>
-      {shownRows.map(({ key, event, foldedCount }) => (
+    <ScrollView
+      tabIndex={0}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+      scrollEventThrottle={100}
+      testID="log-list"
+      contentContainerStyle={styles.list}
+    >
+      {rows.slice(0, rowLimit).map(({ key, event, foldedCount }) => (
         <LogEntry
           key={key}
           event={event}
@@ -113,12 +128,8 @@ export function LogList({ record, onEdit }: LogListProps): ReactElement {
           {t('game.emptyLog')}
         </AppText>
       )}
-      {rows.length > rowLimit && (
-        <Row
-          title={t('game.showEarlier')}
-          onPress={() => setRowLimit(rowLimit + ROWS_PER_PAGE)}
-          testID="log-earlier"
-        />
+      {hasEarlierRows && (
+        <Row title={t('game.showEarlier')} onPress={showEarlierRows} testID="log-earlier" />
       )}
     </ScrollView>
   );

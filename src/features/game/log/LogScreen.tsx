@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/sheet';
 import { useGameLogWriter } from '@/hooks/use-game-log';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { getEventTitle } from '@/i18n/labels';
 import { formatScore, type MatchEventDraft } from '@/lacrosse/game';
@@ -20,7 +20,7 @@ import { UndoButton } from './UndoButton';
 
 /** The whole log of a game, for correcting it afterwards. */
 export function LogScreen({ record }: { record: GameRecord }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, event, log } = record;
   const writer = useGameLogWriter(game.id);
   const isLocked = useIsModeLocked(game);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
+import { useTranslator } from '@/hooks/use-language';
 import type { Variant } from '@/lacrosse/formats';
 import { listPenaltyOptions, type Penalty } from '@/lacrosse/game';
 import { formatDuration, SECOND_MS } from '@/lib/dates';
@@ -15,7 +15,7 @@ interface PenaltyChipsProps {
 }
 
 export function PenaltyChips({ variant, penalty, onChange }: PenaltyChipsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <>
       {listPenaltyOptions(variant).map((option, index) => (

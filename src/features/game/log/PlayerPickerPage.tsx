@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -10,6 +9,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { SheetPage } from '@/components/sheet';
 import { useSaveAttendance } from '@/hooks/use-events';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { getKindLabel } from '@/i18n/labels';
 import {
@@ -43,7 +43,7 @@ export function PlayerPickerPage({
   onPick,
   onBack,
 }: PlayerPickerPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, log, attendance } = record;
   const allPlayers = useAllPlayers();
   const saveAttendance = useSaveAttendance(game.id);

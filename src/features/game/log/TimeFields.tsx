@@ -1,12 +1,12 @@
 import { clamp, range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChipGroup } from '@/components/ChipGroup';
 import { FormField } from '@/components/FormField';
 import { layout } from '@/components/layout-styles';
 import { Stepper } from '@/components/Stepper';
+import { useTranslator } from '@/hooks/use-language';
 import { getPeriodLabel } from '@/i18n/labels';
 import type { Timing } from '@/lacrosse/formats';
 import { getPeriodMs, getRemainingMs, type Stamp } from '@/lacrosse/game';
@@ -25,7 +25,7 @@ export function DurationFields({
   onChange,
   testID,
 }: DurationFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const totalSeconds = Math.ceil(durationMs / SECOND_MS);
   const minutes = Math.floor(totalSeconds / 60);
   const seconds = totalSeconds % 60;
@@ -67,7 +67,7 @@ export function StampFields({
   lastPeriod,
   onChange,
 }: StampFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const periodMs = getPeriodMs(timing, stamp.period);
   return (
     <>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
 import { useHasUndoEntries, type GameLogWriter } from '@/hooks/use-game-log';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { showToast } from '@/hooks/use-notices';
 import { useAllPlayers } from '@/hooks/use-players';
@@ -18,7 +18,7 @@ export function UndoButton({
   record: GameRecord;
   writer: GameLogWriter;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, log } = record;
   const players = useAllPlayers();
   const isLocked = useIsModeLocked(game);

@@ -1,13 +1,13 @@
 import { chunk } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { layout } from '@/components/layout-styles';
 import { SPACE } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 import { MAX_RATING } from '@/lacrosse/game';
 import { formatPlayer, type Player } from '@/lacrosse/roster';
 
@@ -22,7 +22,7 @@ interface RatingPadProps {
 
 /** One tap rates the selected player; the screen then selects the next one. */
 export function RatingPad({ player, rating, onRate }: RatingPadProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <View style={styles.pad}>
       <View style={layout.row}>

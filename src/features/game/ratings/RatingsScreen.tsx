@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -15,6 +14,7 @@ import { useDiscardGuard } from '@/components/sheet';
 import { TextField } from '@/components/TextField';
 import { useDraft } from '@/hooks/use-draft';
 import { useAppearances, useSaveGameReview, type GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useAllPlayers } from '@/hooks/use-players';
 import { getEventTitle } from '@/i18n/labels';
@@ -42,7 +42,7 @@ function RatingsEditor({
   record: GameRecord;
   stored: Appearance[];
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const players = useAllPlayers();
   const isLocked = useIsModeLocked(game);
   const saveReview = useSaveGameReview(game.id);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { NumberCircle } from '@/components/NumberCircle';
 import { Row } from '@/components/Row';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { formatStamp } from '@/i18n/labels';
 import { getOnField, readClock } from '@/lacrosse/game';
@@ -29,7 +29,7 @@ export function NextShiftPage({
   plan,
   substitutions,
 }: NextShiftPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const players = useAllPlayers();
   const closeSheet = useCloseSheet();
   const [shiftIndex] = useState(

@@ -1,6 +1,5 @@
 import { partition } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,6 +12,7 @@ import { MAX_SHEET_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout
 import { useSaveAttendance } from '@/hooks/use-events';
 import { useGameClock } from '@/hooks/use-game-clock';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useLineupMoves } from '@/hooks/use-lineup-moves';
 import { useActiveTeam } from '@/hooks/use-teams';
 import { useColors } from '@/hooks/use-theme';
@@ -48,7 +48,7 @@ export function OnFieldPage({
   substitutions,
   onShowNextShift,
 }: OnFieldPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, log, attendance, plan } = record;
   const { team, players } = useActiveTeam();
   const window = useWindowDimensions();

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
 import { layout } from '@/components/layout-styles';
@@ -7,6 +6,7 @@ import { Sheet } from '@/components/sheet';
 import { useAlertOnRise } from '@/hooks/use-alert-on-rise';
 import { useGameClock } from '@/hooks/use-game-clock';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { findNextShift, type RotationPlan } from '@/lacrosse/rotation';
 import { formatDuration } from '@/lib/dates';
 
@@ -28,7 +28,7 @@ function NextShiftChip({
   substitutions,
   onPreview,
 }: NextShiftChipProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const nextShift = findNextShift(game, log, plan, useGameClock(game));
   const isDue = nextShift?.startsInMs === 0;
   useAlertOnRise(isDue ? nextShift.index : 0);
@@ -58,7 +58,7 @@ function NextShiftChip({
 }
 
 export function SubstitutionControls({ record }: { record: GameRecord }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const substitutions = useSubstitutions(record);
   const [page, setPage] = useState<'field' | 'nextShift' | null>(null);
   const { plan } = record;

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { createSubstitutionBatch, useGameLogWriter } from '@/hooks/use-game-log';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { usePlanContext } from '@/hooks/use-rotation';
 import { getOnField, listSubstitutions, type MatchEventFields } from '@/lacrosse/game';
@@ -17,7 +16,7 @@ export interface Substitutions {
 }
 
 export function useSubstitutions(record: GameRecord): Substitutions {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, log, plan } = record;
   const context = usePlanContext(record);
   const writer = useGameLogWriter(game.id);

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -7,6 +6,7 @@ import { Card } from '@/components/Card';
 import { ConfirmPage, Sheet } from '@/components/sheet';
 import { clearUndoStacks } from '@/hooks/use-game-log';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useRecordPlayedAsPlanned } from '@/hooks/use-rotation';
 import { hasPlayingTime, measurePlayingTime } from '@/lacrosse/game';
@@ -14,7 +14,7 @@ import { hasPlayingTime, measurePlayingTime } from '@/lacrosse/game';
 import { TimeRows } from './TimeRows';
 
 export function GameTimeCard({ record }: { record: GameRecord }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, plan } = record;
   const isLocked = useIsModeLocked(game);
   const recordPlayedAsPlanned = useRecordPlayedAsPlanned();

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { Chip } from '@/components/Chip';
 import { Figure, FigureGrid } from '@/components/Figure';
 import { layout } from '@/components/layout-styles';
 import { Row } from '@/components/Row';
+import { useTranslator } from '@/hooks/use-language';
 import { useAttendanceSummary, usePlayingTime } from '@/hooks/use-rotation';
 import { formatDate, formatMinutes, getGameTitle } from '@/i18n/labels';
 import { ROLES } from '@/lacrosse/formats';
@@ -22,7 +22,7 @@ import { describePlayingTime, MinutesLabel, RoleMeter } from './TimeRows';
 const RECENT_GAME_COUNT = 3;
 
 export function PlayerTimeCard({ player }: { player: Player }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const allGames = usePlayingTime();
   const attendance = useAttendanceSummary(player);
   const [showsAllGames, setShowsAllGames] = useState(false);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { useTranslator } from '@/hooks/use-language';
 import { usePlayingTime } from '@/hooks/use-rotation';
 import { useSeasonName } from '@/hooks/use-season-name';
 import { sumPlayingTime } from '@/lacrosse/season';
@@ -11,7 +11,7 @@ import { joinDetails } from '@/lib/text';
 import { TimeRows } from './TimeRows';
 
 export function TeamTimeScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const games = usePlayingTime();
   const seasonName = useSeasonName();
   return (

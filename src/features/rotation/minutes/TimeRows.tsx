@@ -2,7 +2,6 @@ import { sortBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -11,6 +10,7 @@ import { LegendItem } from '@/components/LegendItem';
 import { Meter } from '@/components/Meter';
 import { PlayerRow } from '@/components/PlayerRow';
 import { ROLE_COLORS } from '@/constants/colors';
+import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { formatMinutes } from '@/i18n/labels';
 import { ROLES } from '@/lacrosse/formats';
@@ -47,7 +47,7 @@ export function describePlayingTime(t: TFunction, time: PlayingTime): string {
 
 /** One bar per player, most minutes first, divided by role. */
 export function TimeRows({ times }: { times: PlayingTime[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const players = useAllPlayers();
   const sorted = sortBy(
     times.filter(({ presentMs }) => presentMs > 0),
@@ -94,7 +94,7 @@ export function MinutesLabel({
   playedMs: number;
   testID?: string;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <AppText variant="strong" isTabular testID={testID} style={styles.minutes}>
       {formatMinutes(t, playedMs)}

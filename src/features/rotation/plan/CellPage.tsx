@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
 import { FormField } from '@/components/FormField';
 import { PlayerGrid } from '@/components/PlayerGrid';
 import { SheetPage } from '@/components/sheet';
+import { useTranslator } from '@/hooks/use-language';
 import { formatStamp } from '@/i18n/labels';
 import { ROLES, type Role } from '@/lacrosse/formats';
 import type { Game } from '@/lacrosse/game';
@@ -33,7 +33,7 @@ interface CellPageProps {
 }
 
 export function CellPage({ game, plan, rows, row, shift, onChange }: CellPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const cell = { player: row.player.id, shift };
   const { role, isPinned } = row.cells[shift];
   const slotCounts = countSlotsByRole(game.slots);

@@ -1,12 +1,12 @@
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
 import { Row } from '@/components/Row';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
+import { useTranslator } from '@/hooks/use-language';
 import type { Timing } from '@/lacrosse/formats';
 import { MAX_SHIFTS_PER_PERIOD, type RotationOptions } from '@/lacrosse/rotation';
 import { formatDuration } from '@/lib/dates';
@@ -25,7 +25,7 @@ export function OptionsPage({
   onChange,
   onRemovePlan,
 }: OptionsPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const closeSheet = useCloseSheet();
   return (
     <SheetPage

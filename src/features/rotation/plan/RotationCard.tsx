@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Poster, type PosterCanvas } from '@/components/export';
 import { GraphicText } from '@/components/field';
 import { layout } from '@/components/layout-styles';
 import { LIGHT_COLORS, ROLE_COLORS } from '@/constants/colors';
+import { useTranslator } from '@/hooks/use-language';
 import { formatDate, formatMinutes, getEventTitle, getPeriodLabel } from '@/i18n/labels';
 import type { Timing } from '@/lacrosse/formats';
 import { getRemainingMs } from '@/lacrosse/game';
@@ -34,7 +34,7 @@ function CardTable({
   rows,
   canvas: { width, height, unit },
 }: RotationCardProps & { canvas: PosterCanvas }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const headerHeight = 64 * unit;
   const nameWidth = 290 * unit;
   const minutesWidth = 100 * unit;
@@ -107,7 +107,7 @@ function CardTable({
 }
 
 export function RotationCard(props: RotationCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { size, team, event } = props;
   const subtitle = joinDetails(
     t('rotation.title'),

@@ -1,6 +1,5 @@
 import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { layout } from '@/components/layout-styles';
 import { FIXED_COLORS, ROLE_COLORS } from '@/constants/colors';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { FONT_FAMILIES } from '@/constants/typography';
+import { useTranslator } from '@/hooks/use-language';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatMinutes, formatStamp, getPeriodLabel } from '@/i18n/labels';
 import { mapRoles, type Timing } from '@/lacrosse/formats';
@@ -99,7 +99,7 @@ export function RotationGrid({
   shiftsPerPeriod,
   onPressCell,
 }: RotationGridProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const shiftLabels = range(timing.periodCount * shiftsPerPeriod).map((shift) =>
     formatStamp(t, timing, getShiftStamp(timing, shiftsPerPeriod, shift)),

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { Sheet, useDiscardGuard } from '@/components/sheet';
 import { useDraft } from '@/hooks/use-draft';
 import type { GameRecord } from '@/hooks/use-games';
+import { useTranslator } from '@/hooks/use-language';
 import { usePlanContext, useSaveRotationPlan } from '@/hooks/use-rotation';
 import { useTeam } from '@/hooks/use-teams';
 import { ROLES } from '@/lacrosse/formats';
@@ -49,7 +49,7 @@ function RotationEditor({
   record: GameRecord;
   context: PlanContext;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { game, event } = record;
   const team = useTeam();
   const savePlan = useSaveRotationPlan(game.id);
@@ -175,7 +175,7 @@ function RotationEditor({
 }
 
 function PlanWarnings({ rows, slotCount }: { rows: PlanRow[]; slotCount: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const filledCells = rows.flatMap(({ cells }) => cells).filter(({ role }) => role);
   const shortRoles = ROLES.filter((role) =>
     filledCells.some((cell) => cell.isOutOfPosition && !cell.isPinned && cell.role === role),

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/Card';
@@ -8,6 +7,7 @@ import { layout } from '@/components/layout-styles';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/sheet';
 import { useCreateBackup, useRestorePointDate } from '@/hooks/use-backup';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { useServices } from '@/hooks/use-services';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
@@ -20,7 +20,7 @@ import { UndoRestorePage } from './RestorePages';
 import { useBackupPicker } from './use-backup-picker';
 
 export function BackupSection(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { sharing } = useServices();
   const { lastBackupAt } = useSettings();
   const updateSettings = useUpdateSettings();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Meter } from '@/components/Meter';
+import { useTranslator } from '@/hooks/use-language';
 
 export function ProgressBar({ fraction }: { fraction: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const percent = Math.round(fraction * 100);
   const label = t('backup.progress', { percent });
   return (

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { FIXED_COLORS } from '@/constants/colors';
 import { SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { useTranslator } from '@/hooks/use-language';
 
 import { useBackupPicker } from './use-backup-picker';
 
 /** Lets a new phone restore before any team exists. It sits on the brand colour. */
 export function RestoreLink(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { pickBackup, isReading, outcome } = useBackupPicker();
   return (
     <View style={styles.container}>

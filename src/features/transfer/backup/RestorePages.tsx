@@ -1,24 +1,25 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RecordCounts } from '@/components/RecordCounts';
 import { Row } from '@/components/Row';
 import { ConfirmPage, useCloseSheet } from '@/components/sheet';
 import { useRestoreBackup, useUndoRestore, type BackupPreview } from '@/hooks/use-backup';
 import { clearUndoStacks } from '@/hooks/use-game-log';
+import { useTranslator } from '@/hooks/use-language';
 import { discardFailedWrites, showToast } from '@/hooks/use-notices';
+import { i18n } from '@/i18n';
 import { formatStart } from '@/i18n/labels';
 
 import { ProgressBar } from './ProgressBar';
 
 /** Closes the sheet and drops the in-memory state that refers to the replaced data. */
 function useFinishRestore(): () => void {
-  const { i18n } = useTranslation();
   const closeSheet = useCloseSheet();
   return () => {
     closeSheet();
     clearUndoStacks();
     discardFailedWrites();
+    // Not the caller's `t`: the backup may have changed the language.
     showToast(i18n.t('backup.restored'));
   };
 }
@@ -28,7 +29,7 @@ export function RestorePage({
 }: {
   preview: BackupPreview;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [progress, setProgress] = useState<number | null>(null);
   const restoreBackup = useRestoreBackup(setProgress);
   const onSuccess = useFinishRestore();
@@ -47,7 +48,7 @@ export function RestorePage({
 }
 
 export function UndoRestorePage(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [progress, setProgress] = useState<number | null>(null);
   const undoRestore = useUndoRestore(setProgress);
   const onSuccess = useFinishRestore();

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { MAX_IMPORT_BYTES } from '@/constants/limits';
 import { useAllEvents } from '@/hooks/use-events';
+import { useTranslator } from '@/hooks/use-language';
 import type { CalendarFile } from '@/lacrosse/calendar-import';
 
 import { loadFormats, usePreloadedFormats } from '../load-formats';
@@ -15,7 +15,7 @@ import { useImport } from '../use-import';
 import { CalendarPreviewList } from './CalendarPreviewList';
 
 export function CalendarImportScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const storedEvents = useAllEvents();
   const [file, setFile] = useState<CalendarFile | null>(null);
   const { error, isReading, pickFile } = useImport(MAX_IMPORT_BYTES, setFile);

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -12,6 +11,7 @@ import { TextField } from '@/components/TextField';
 import { goBack } from '@/hooks/navigation';
 import { useDraft } from '@/hooks/use-draft';
 import { useImportEvents } from '@/hooks/use-events';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { selectDay } from '@/hooks/use-selected-day';
 import { useTeam } from '@/hooks/use-teams';
@@ -38,7 +38,7 @@ export function CalendarPreviewList({
   storedEvents,
   onRestart,
 }: CalendarPreviewListProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const team = useTeam();
   const importEvents = useImportEvents();
   const {
@@ -124,7 +124,7 @@ function CalendarRowPage({
   row: CalendarRow;
   onSave: (row: CalendarRow) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { draft, updateDraft } = useDraft(() => row.event);
   const status = row.status === 'unclassified' ? 'new' : row.status;
   return (

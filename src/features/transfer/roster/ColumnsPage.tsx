@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit/math';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Row } from '@/components/Row';
 import { SheetPage } from '@/components/sheet';
+import { useTranslator } from '@/hooks/use-language';
 import { SELECTABLE_FIELDS, type ColumnMapping, type RosterTable } from '@/lacrosse/roster-import';
 import { joinDetails } from '@/lib/text';
 
@@ -24,7 +24,7 @@ export function ColumnsPage({
   mapping,
   onChange,
 }: ColumnsPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [field, setField] = useState<SelectableField | null>(null);
   const columnCount = Math.min(
     Math.max(header.length, ...rows.map((row) => row.length)),

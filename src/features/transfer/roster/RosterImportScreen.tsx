@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +7,7 @@ import { Callout } from '@/components/Callout';
 import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { MAX_IMPORT_BYTES } from '@/constants/limits';
+import { useTranslator } from '@/hooks/use-language';
 import type { RosterTable } from '@/lacrosse/roster-import';
 
 import { loadFormats, usePreloadedFormats } from '../load-formats';
@@ -15,7 +15,7 @@ import { useImport } from '../use-import';
 import { RosterPreview } from './RosterPreview';
 
 export function RosterImportScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [text, setText] = useState('');
   const [table, setTable] = useState<RosterTable | null>(null);
   const { error, isReading, pickFile, runParser } = useImport(MAX_IMPORT_BYTES, setTable);

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -11,6 +10,7 @@ import { NumberCircle } from '@/components/NumberCircle';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/sheet';
 import { goBack } from '@/hooks/navigation';
+import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { useAllPlayers, useRoster, useSavePlayers } from '@/hooks/use-players';
 import { describePositions } from '@/i18n/labels';
@@ -36,7 +36,7 @@ export function RosterPreview({
   table: RosterTable;
   onRestart: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const players = useAllPlayers();
   const roster = useRoster();
   const savePlayers = useSavePlayers();

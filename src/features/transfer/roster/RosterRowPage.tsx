@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { PlayerFields, type PlayerIdentity } from '@/components/PlayerFields';
 import { SheetPage } from '@/components/sheet';
 import { useDraft } from '@/hooks/use-draft';
+import { useTranslator } from '@/hooks/use-language';
 import { validateName } from '@/lacrosse/names';
 import {
   findFreeNumber,
@@ -26,7 +26,7 @@ export function RosterRowPage({
   numberHolders,
   onSave,
 }: RosterRowPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { draft, updateDraft } = useDraft<PlayerIdentity>(() => {
     const initialNumber = isSelected
       ? player.number
