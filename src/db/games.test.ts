@@ -41,6 +41,10 @@ async function openLiveGame() {
   return run;
 }
 
+async function readGame(run) {
+  return (await run(readGameRecord, 'team', 'game')).game;
+}
+
 function setAbsent(run, playerId, absent) {
   return run(saveAttendance, 'game', { ...createFullAttendance(playerId), absent }, buildContext());
 }
@@ -130,6 +134,19 @@ test('marking a starter absent during a game and present again loses nothing', a
   await setAbsent(run, 'p1', false);
   expect((await run(readGameRecord, 'team', 'game')).game.starters.G1).toBe('p1');
   expect(await run(listAppearances, 'game')).toHaveLength(10);
+});
+
+test.each([
+  ['drops overtime periods with no time and no events', 0, [], 4],
+  ['keeps empty overtime periods before one with an event', 0, [{ ...GOAL, period: 6 }], 6],
+  ['keeps an overtime period whose clock ran', 1000, [], 7],
+])('ending a game %s', async (_description, clockMs, events, expectedPeriod) => {
+  const run = await openLiveGame();
+  await run(updateClock, 'game', { type: 'setPeriod', period: 7 }, buildContext());
+  await run(updateClock, 'game', { type: 'setElapsed', clockMs }, buildContext());
+  await saveEvents(run, 'game', ...events);
+  await run(endGame, 'game', buildContext());
+  expect((await readGame(run)).period).toBe(expectedPeriod);
 });
 
 test('a score-only result is stored as goals with no player or time', async () => {

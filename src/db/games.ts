@@ -4,6 +4,7 @@ import { range } from 'es-toolkit/math';
 import {
   applyClockCommand,
   createMatchEvent,
+  dropUnplayedOvertime,
   type Clock,
   type ClockCommand,
   type EventKind,
@@ -19,7 +20,7 @@ import { addAppearances } from './appearances';
 import type { Session, WriteContext } from './connection';
 import { createEvent } from './events';
 import { findLiveGame, readGameRecord, readGameRow, type GameRecord } from './game-records';
-import { writeLogChange } from './match-events';
+import { readLog, writeLogChange } from './match-events';
 import { assertModeUnlocked } from './mode-lock';
 import { saveRotationPlan } from './rotation-plans';
 import { events, games } from './schema';
@@ -76,9 +77,11 @@ export async function updateClock(
 export async function endGame(
   session: Session,
   gameId: string,
-  context: WriteContext,
+  { now }: WriteContext,
 ): Promise<void> {
-  await updateClock(session, gameId, { type: 'pause' }, context);
+  const { game } = await readGameRow(session, gameId);
+  const paused = applyClockCommand(game, { type: 'pause' }, now.getTime());
+  await saveClock(session, gameId, dropUnplayedOvertime(paused, await readLog(session, gameId)));
   await session.update(games).set({ status: 'final' }).where(eq(games.id, gameId));
 }
 

@@ -1,7 +1,7 @@
 import { clamp, range, sumBy } from 'es-toolkit/math';
 
 import type { Timing } from '../formats';
-import type { Clock, Stamp } from './types';
+import type { Clock, MatchEvent, Stamp } from './types';
 
 export const OPENING_STAMP: Stamp = { period: 1, clockMs: 0 };
 
@@ -68,6 +68,20 @@ export function applyClockCommand(clock: Clock, command: ClockCommand, now: numb
     case 'setTiming':
       return { ...sampled, timing: command.timing };
   }
+}
+
+/** Returns the last period of regulation, or the last overtime period with an event in `log`. */
+export function getLastRecordedPeriod(timing: Timing, log: MatchEvent[]): number {
+  return Math.max(timing.periodCount, log.at(-1)?.period ?? 0);
+}
+
+/** Steps a paused `clock` back over trailing overtime periods with no elapsed time and no events. */
+export function dropUnplayedOvertime(clock: Clock, log: MatchEvent[]): Clock {
+  const lastRecordedPeriod = getLastRecordedPeriod(clock.timing, log);
+  let result = clock;
+  while (result.period > lastRecordedPeriod && result.clockMs === 0)
+    result = changePeriod(result, result.period - 1);
+  return result;
 }
 
 /**
