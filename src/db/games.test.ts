@@ -28,7 +28,7 @@ import { listAppearances, saveGameReview } from './appearances';
 import { saveAttendance } from './attendance';
 import { deleteEvent } from './events';
 import { findLiveGame, readGameRecord } from './game-records';
-import { endGame, startGame, startUnscheduledGame, updateClock } from './games';
+import { endGame, enterFinalScore, startGame, startUnscheduledGame, updateClock } from './games';
 import { readLog, writeLogChange } from './match-events';
 import { readSeasonStats } from './stats';
 import { setTeamMode, updateTeam } from './teams';
@@ -162,6 +162,15 @@ test('a score-only result is stored as goals with no player or time', async () =
     })),
   );
   expect(countScoreByPeriod(log, 1)).toEqual([]);
+});
+
+test('lowering a score removes goals without a scorer first', async () => {
+  const { run } = await openTestDatabase();
+  await addResult(run, 'game', 3, 0);
+  const lastGoal = (await run(readLog, 'game')).at(-1);
+  await saveEvents(run, 'game', { ...lastGoal, playerId: 'p7' });
+  await run(enterFinalScore, 'team', 'game', { ourScore: 1, theirScore: 0 }, buildContext());
+  expect(await run(readLog, 'game')).toMatchObject([{ playerId: 'p7' }]);
 });
 
 describe('after any records, edits, deletions and undos', () => {

@@ -5,6 +5,7 @@ import {
   applyClockCommand,
   createMatchEvent,
   dropUnplayedOvertime,
+  listSurplusGoals,
   type Clock,
   type ClockCommand,
   type EventKind,
@@ -85,7 +86,7 @@ export async function endGame(
   await session.update(games).set({ status: 'final' }).where(eq(games.id, gameId));
 }
 
-/** Adds untimed goals of `kind`, or removes the last ones, until there are `goalCount`. */
+/** Adds untimed goals of `kind`, or removes the surplus, until there are `goalCount`. */
 function buildGoalCountChange(
   log: MatchEvent[],
   kind: EventKind,
@@ -97,7 +98,7 @@ function buildGoalCountChange(
     saved: range(goals.length, goalCount).map((index) =>
       createMatchEvent(`${id}-${kind}-${index}`, now.getTime(), { kind }),
     ),
-    removedIds: goals.slice(goalCount).map((goal) => goal.id),
+    removedIds: listSurplusGoals(log, kind, goalCount).map((goal) => goal.id),
   };
 }
 

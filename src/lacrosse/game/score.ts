@@ -1,5 +1,7 @@
+import { sortBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 
+import type { EventKind } from './event-kinds';
 import type { MatchEvent, Score } from './types';
 
 export type GameResult = 'win' | 'draw' | 'loss';
@@ -26,6 +28,19 @@ function listGoals(log: MatchEvent[]): MatchEvent[] {
 
 export function isScoreOnly(log: MatchEvent[]): boolean {
   return log.every((event) => event.period === null || event.slotKey !== null);
+}
+
+/** Lists the goals of `kind` beyond `goalCount`. Those with a player or an assist are kept first. */
+export function listSurplusGoals(
+  log: MatchEvent[],
+  kind: EventKind,
+  goalCount: number,
+): MatchEvent[] {
+  const assistedIds = new Set(log.map((event) => event.goalId));
+  return sortBy(
+    log.filter((event) => event.kind === kind),
+    [(goal) => goal.playerId === null, (goal) => !assistedIds.has(goal.id)],
+  ).slice(goalCount);
 }
 
 function hasGoalTimes(log: MatchEvent[]): boolean {
