@@ -1,7 +1,7 @@
 import { readClock } from './clock';
 import { isPenaltyKind, type EventKind } from './event-kinds';
-import { createMatchEvent } from './log';
-import { findGoalSlotKey, getSubstitutionStamp } from './on-field';
+import { createMatchEvent, listEarlierEvents } from './log';
+import { findGoalieId, findGoalSlotKey, getSubstitutionStamp } from './on-field';
 import { listPenaltyOptions } from './penalties';
 import type { Game, MatchEvent, MatchEventDraft } from './types';
 
@@ -43,4 +43,26 @@ export function listAssistableGoals(log: MatchEvent[], assistId?: string): Match
   const others = log.filter((event) => event.id !== assistId);
   const assistedIds = new Set(others.map((event) => event.goalId));
   return others.filter((event) => event.kind === 'goal' && !assistedIds.has(event.id));
+}
+
+function isCreditedToGoalie(kind: EventKind): boolean {
+  return kind === 'save' || kind === 'oppgoal';
+}
+
+/**
+ * Extends `changeEventKind` with defaults from `log`: an assist takes the latest goal without one,
+ * and an event that becomes a save or a goal against takes the goalie in goal at its stamp.
+ */
+export function changeKindAndPrefill(
+  draft: MatchEventDraft,
+  kind: EventKind,
+  game: Game,
+  log: MatchEvent[],
+): MatchEventDraft {
+  const goalId = draft.goalId ?? listAssistableGoals(log, draft.id).at(-1)?.id ?? null;
+  const playerId =
+    isCreditedToGoalie(kind) && !isCreditedToGoalie(draft.kind)
+      ? findGoalieId(game, listEarlierEvents(log, draft))
+      : draft.playerId;
+  return changeEventKind({ ...draft, goalId, playerId }, kind, game);
 }

@@ -38,15 +38,22 @@ export function getEventStamp({ period, clockMs }: MatchEventDraft): Stamp | nul
   return period === null || clockMs === null ? null : { period, clockMs };
 }
 
+function compareEvents(first: MatchEvent, second: MatchEvent): number {
+  return (
+    compareStamps(getEventStamp(first) ?? OPENING_STAMP, getEventStamp(second) ?? OPENING_STAMP) ||
+    first.sequence - second.sequence
+  );
+}
+
 /** Sorts chronologically. Every function that takes a `log` expects this order. */
 export function sortLog(events: MatchEvent[]): MatchEvent[] {
-  return [...events].sort(
-    (first, second) =>
-      compareStamps(
-        getEventStamp(first) ?? OPENING_STAMP,
-        getEventStamp(second) ?? OPENING_STAMP,
-      ) || first.sequence - second.sequence,
-  );
+  return [...events].sort(compareEvents);
+}
+
+/** Lists the other events that would precede `draft` in the log if it were saved. */
+export function listEarlierEvents(log: MatchEvent[], draft: MatchEventDraft): MatchEvent[] {
+  const saved = { ...draft, sequence: draft.sequence ?? Number.MAX_SAFE_INTEGER };
+  return log.filter((event) => event.id !== draft.id && compareEvents(event, saved) < 0);
 }
 
 function validateAssist(assist: MatchEventDraft, events: MatchEventDraft[]): RuleCode | null {

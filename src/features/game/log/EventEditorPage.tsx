@@ -18,10 +18,9 @@ import {
   findGoalSlotKey,
   getEventStamp,
   OPENING_STAMP,
-  type EventKind,
   type MatchEventDraft,
 } from '@/lacrosse/game';
-import { changeEventKind, listAssistableGoals } from '@/lacrosse/game/event-drafts';
+import { changeKindAndPrefill, listAssistableGoals } from '@/lacrosse/game/event-drafts';
 import { formatPlayer } from '@/lacrosse/roster';
 import { findById } from '@/lib/collections';
 
@@ -55,12 +54,6 @@ export function EventEditorPage({ record, event, writer }: EventEditorPageProps)
     showForm();
   }
 
-  function selectKind(kind: EventKind): void {
-    applyChoice(
-      changeEventKind({ ...draft, goalId: draft.goalId ?? goals.at(-1)?.id ?? null }, kind, game),
-    );
-  }
-
   function finishEdit(
     messageKey: 'common.savedNamed' | 'game.deleted',
     described: MatchEventDraft,
@@ -86,7 +79,7 @@ export function EventEditorPage({ record, event, writer }: EventEditorPageProps)
           label={t('game.eventKind')}
           options={kinds}
           value={draft.kind}
-          onChange={selectKind}
+          onChange={(kind) => applyChoice(changeKindAndPrefill(draft, kind, game, log))}
           getLabel={(kind) => getKindLabel(t, kind, game.mode)}
           testID="kind"
         />
@@ -149,7 +142,6 @@ export function EventEditorPage({ record, event, writer }: EventEditorPageProps)
         <SlotKeyField
           record={record}
           draft={draft}
-          stamp={stamp}
           onChange={(slotKey) => updateDraft({ slotKey })}
         />
       )}

@@ -12,14 +12,13 @@ import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { formatStamp } from '@/i18n/labels';
 import {
-  compareStamps,
   getEventStamp,
   getOnField,
+  listEarlierEvents,
   type Game,
   type MatchEvent,
   type MatchEventDraft,
   type Penalty,
-  type Stamp,
 } from '@/lacrosse/game';
 import { findById } from '@/lib/collections';
 import { MINUTE_MS } from '@/lib/dates';
@@ -71,18 +70,14 @@ export function AssistedGoalField({
 interface SlotKeyFieldProps {
   record: GameRecord;
   draft: MatchEventDraft;
-  stamp: Stamp;
   onChange: (slotKey: string) => void;
 }
 
-/** Labels each slot with the player who held it at `stamp`. */
-export function SlotKeyField({ record, draft, stamp, onChange }: SlotKeyFieldProps): ReactElement {
+/** Labels each slot with the player who held it just before `draft`. */
+export function SlotKeyField({ record, draft, onChange }: SlotKeyFieldProps): ReactElement {
   const t = useTranslator();
   const players = useAllPlayers();
-  const earlierEvents = record.log.filter(
-    (event) => event.id !== draft.id && compareStamps(getEventStamp(event) ?? stamp, stamp) <= 0,
-  );
-  const onField = getOnField(record.game, earlierEvents);
+  const onField = getOnField(record.game, listEarlierEvents(record.log, draft));
 
   function getLabel(slotKey: string): string {
     const player = findById(players, onField[slotKey]);
