@@ -1,6 +1,6 @@
 import { buildEvent, buildGame, buildLog, buildStamp } from '@test/support/builders';
 
-import { changeKindAndPrefill } from './event-drafts';
+import { changeKindAndPrefill, getLastEditablePeriod } from './event-drafts';
 
 describe('with a goalie change between two goals of the same stamp', () => {
   const log = buildLog(
@@ -19,3 +19,16 @@ describe('with a goalie change between two goals of the same stamp', () => {
     expect(changeKindAndPrefill(draft, kind, buildGame(), log).playerId).toBe(expectedId);
   });
 });
+
+test.each([
+  ['live', 2, 1, 2],
+  ['final', 2, 1, 5],
+  ['final', 5, 1, 6],
+  ['final', 4, 5, 6],
+])(
+  'a %s game in period %i with a goal in period %i is editable up to period %i',
+  (status, period, goalPeriod, expected) => {
+    const log = buildLog(buildEvent('goal', 'goal', 'p7', buildStamp(goalPeriod, 0)));
+    expect(getLastEditablePeriod(buildGame({ status, period }), log)).toBe(expected);
+  },
+);

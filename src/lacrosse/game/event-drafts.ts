@@ -1,4 +1,4 @@
-import { readClock } from './clock';
+import { getLastRecordedPeriod, readClock } from './clock';
 import { isPenaltyKind, type EventKind } from './event-kinds';
 import { createMatchEvent, listEarlierEvents } from './log';
 import { findGoalieId, findGoalSlotKey, getSubstitutionStamp } from './on-field';
@@ -65,4 +65,10 @@ export function changeKindAndPrefill(
       ? findGoalieId(game, listEarlierEvents(log, draft))
       : draft.playerId;
   return changeEventKind({ ...draft, goalId, playerId }, kind, game);
+}
+
+/** Returns the last period that an event can be moved to. A final game allows one more overtime. */
+export function getLastEditablePeriod(game: Game, log: MatchEvent[]): number {
+  if (game.status === 'live') return game.period;
+  return Math.max(game.period, getLastRecordedPeriod(game.timing, log)) + 1;
 }

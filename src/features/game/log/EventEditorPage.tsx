@@ -20,7 +20,11 @@ import {
   OPENING_STAMP,
   type MatchEventDraft,
 } from '@/lacrosse/game';
-import { changeKindAndPrefill, listAssistableGoals } from '@/lacrosse/game/event-drafts';
+import {
+  changeKindAndPrefill,
+  getLastEditablePeriod,
+  listAssistableGoals,
+} from '@/lacrosse/game/event-drafts';
 import { formatPlayer } from '@/lacrosse/roster';
 import { findById } from '@/lib/collections';
 
@@ -156,9 +160,7 @@ export function EventEditorPage({ record, event, writer }: EventEditorPageProps)
         <StampFields
           timing={game.timing}
           stamp={stamp}
-          lastPeriod={
-            game.status === 'live' ? game.period : Math.max(game.period, game.timing.periodCount)
-          }
+          lastPeriod={getLastEditablePeriod(game, log)}
           onChange={updateDraft}
         />
       )}
