@@ -58,7 +58,10 @@ function advancePenalties(penalties: ActivePenalty[], elapsedMs: number): Active
   });
 }
 
-/** A goal releases the conceding side's releasable penalties: all for men, the first for women. */
+/**
+ * A goal releases the conceding side's releasable penalties: all for men, the first for women.
+ * It never releases one recorded after it, which a clock correction can give an earlier stamp.
+ */
 function releasePenalties(
   penalties: ActivePenalty[],
   goal: MatchEvent,
@@ -66,7 +69,8 @@ function releasePenalties(
 ): ActivePenalty[] {
   const concedingKind = goal.kind === 'goal' ? 'opppenalty' : 'penalty';
   const releasable = penalties.filter(
-    ({ event }) => event.kind === concedingKind && event.penalty?.releasable,
+    ({ event }) =>
+      event.kind === concedingKind && event.penalty?.releasable && event.sequence < goal.sequence,
   );
   const released = game.mode === 'women' ? releasable.slice(0, 1) : releasable;
   return penalties.filter((penalty) => !released.includes(penalty));
