@@ -1,7 +1,12 @@
 import { formatDuration, MINUTE_MS } from '@/lib/dates';
 import { buildEvent, buildGame, buildLog, buildStamp } from '@test/support/builders';
 
-import { countPlayerAdvantage, findPenaltyWarning, listActivePenalties } from './penalties';
+import {
+  applyPenaltyOption,
+  countPlayerAdvantage,
+  findPenaltyWarning,
+  listActivePenalties,
+} from './penalties';
 
 function buildPenalty(
   id,
@@ -86,3 +91,15 @@ test.each([
   );
   expect(findPenaltyWarning(log, 'p4')).toBe(expected);
 });
+
+test.each([
+  ['personal', false],
+  ['technical', true],
+])(
+  'a %s option applied to a non-releasable personal foul gives releasable=%s',
+  (type, expected) => {
+    const current = { type: 'personal', durationMs: MINUTE_MS, releasable: false };
+    const option = { type, durationMs: 2 * MINUTE_MS, releasable: true };
+    expect(applyPenaltyOption(current, option)).toEqual({ ...option, releasable: expected });
+  },
+);

@@ -35,6 +35,11 @@ export function listPenaltyOptions({ mode, format }: Variant): Penalty[] {
   return PENALTY_OPTIONS[format === 'sixes' ? 'sixes' : mode];
 }
 
+/** Returns `option`, keeping `current.releasable` unless the type changes. */
+export function applyPenaltyOption(current: Penalty, option: Penalty): Penalty {
+  return option.type === current.type ? { ...option, releasable: current.releasable } : option;
+}
+
 export interface ActivePenalty {
   event: MatchEvent;
   remainingMs: number;

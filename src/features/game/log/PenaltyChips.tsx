@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/Chip';
 import { useTranslator } from '@/hooks/use-language';
 import type { Variant } from '@/lacrosse/formats';
-import { listPenaltyOptions, type Penalty } from '@/lacrosse/game';
+import { applyPenaltyOption, listPenaltyOptions, type Penalty } from '@/lacrosse/game';
 import { formatDuration, SECOND_MS } from '@/lib/dates';
 
 import { describePenalty } from './describe-event';
@@ -30,7 +30,7 @@ export function PenaltyChips({ variant, penalty, onChange }: PenaltyChipsProps):
           }
           aria-label={describePenalty(t, option)}
           isSelected={option.type === penalty.type && option.durationMs === penalty.durationMs}
-          onPress={() => onChange(option)}
+          onPress={() => onChange(applyPenaltyOption(penalty, option))}
           testID={`penalty-${option.type}-${option.durationMs / SECOND_MS}`}
         />
       ))}
