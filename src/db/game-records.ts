@@ -69,6 +69,7 @@ export async function readGameRow(session: Session, gameId: string): Promise<Gam
   return requireRow(await selectGame(session, gameId));
 }
 
+/** Falls back to the working lineup if `lineupId` was saved for another mode or format. */
 async function readStartingLineup(
   session: Session,
   team: TeamRow,
@@ -76,7 +77,8 @@ async function readStartingLineup(
 ): Promise<Lineup> {
   const saved =
     lineupId === null ? undefined : findById(await listSavedLineups(session, team.id), lineupId);
-  const lineup = saved ?? (await readWorkingLineup(session, team));
+  if (saved && isSameVariant(saved.formation, team)) return saved;
+  const lineup = await readWorkingLineup(session, team);
   return isSameVariant(lineup.formation, team)
     ? lineup
     : changeFormation(lineup, listBuiltInFormations(team)[0]);

@@ -12,7 +12,7 @@ import {
   tallyLog,
 } from '@/lacrosse/game';
 import { changeEventKind, listAssistableGoals } from '@/lacrosse/game/event-drafts';
-import { listAssignedIds } from '@/lacrosse/lineup';
+import { listAssignedIds, listBuiltInFormations } from '@/lacrosse/lineup';
 import { MINUTE_MS } from '@/lib/dates';
 import { buildEvent, buildGame, matchViolation } from '@test/support/builders';
 import {
@@ -28,7 +28,15 @@ import { listAppearances, saveGameReview } from './appearances';
 import { saveAttendance } from './attendance';
 import { deleteEvent } from './events';
 import { findLiveGame, readGameRecord } from './game-records';
-import { endGame, enterFinalScore, startGame, startUnscheduledGame, updateClock } from './games';
+import {
+  endGame,
+  enterFinalScore,
+  setStartingLineup,
+  startGame,
+  startUnscheduledGame,
+  updateClock,
+} from './games';
+import { saveLineup, saveWorkingLineup } from './lineups';
 import { readLog, writeLogChange } from './match-events';
 import { readSeasonStats } from './stats';
 import { setTeamMode, updateTeam } from './teams';
@@ -108,6 +116,19 @@ test('a started game keeps its format and periods when the team changes them', a
     format: 'full',
     timing: { periodMs: 12 * MINUTE_MS },
   });
+});
+
+test('a saved lineup of another mode does not supply the starters', async () => {
+  const { run } = await openTestDatabase();
+  const lineup = { ...(await fillLineup(run)), id: 'saved', name: 'First' };
+  await run(saveLineup, 'team', lineup, buildContext());
+  await addGame(run, 'game');
+  await run(setStartingLineup, 'game', 'saved');
+  await run(setTeamMode, 'team', 'women');
+  const [formation] = listBuiltInFormations({ mode: 'women', format: 'full' });
+  const assignments = { G1: 'p1' };
+  await run(saveWorkingLineup, 'team', { formation, assignments, sourceId: null }, buildContext());
+  expect((await readGame(run)).starters).toEqual(assignments);
 });
 
 test('an absent player is neither a starter nor in the squad', async () => {

@@ -28,9 +28,10 @@ export function PreparationRows({ record }: { record: GameRecord }): ReactElemen
   const setStartingLineup = useSetStartingLineup(game.id);
   const [page, setPage] = useState<'starters' | 'timing' | null>(null);
   const closeSheet = (): void => setPage(null);
+  const savedLineup = findById(lineups, game.lineupId);
   const sourceName = plan
     ? t('rotation.firstShift')
-    : (findById(lineups, game.lineupId)?.name ?? t('game.currentLineup'));
+    : (savedLineup?.name ?? t('game.currentLineup'));
 
   return (
     <>
@@ -84,7 +85,7 @@ export function PreparationRows({ record }: { record: GameRecord }): ReactElemen
                     key={String(id)}
                     role="radio"
                     title={name}
-                    isChecked={id === game.lineupId}
+                    isChecked={id === (savedLineup?.id ?? null)}
                     onPress={() => setStartingLineup(id, { onSuccess: closeSheet })}
                     testID="starters-option"
                   />
