@@ -7,16 +7,10 @@ import type { GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { useAllPlayers } from '@/hooks/use-players';
-import {
-  findGoalieId,
-  findPenaltyWarning,
-  type EventKind,
-  type MatchEventDraft,
-} from '@/lacrosse/game';
+import { findGoalieId, type EventKind, type MatchEventDraft } from '@/lacrosse/game';
 import { listAssistableGoals, startEventDraft } from '@/lacrosse/game/event-drafts';
-import { joinDetails } from '@/lib/text';
 
-import { describeEvent } from '../log/describe-event';
+import { describeSavedEvent } from '../log/describe-event';
 
 /** A second tap on the same one-tap shortcut within this interval is a double tap. */
 const DOUBLE_TAP_MS = 400;
@@ -51,16 +45,9 @@ export function useRecorder({ game, log }: GameRecord, writer: GameLogWriter): R
 
   function saveAndAnnounce(events: MatchEventDraft[]): void {
     const event = events[events.length - 1];
-    writer.saveEvents(events, (savedLog) => {
-      const warning =
-        event.penalty && event.playerId ? findPenaltyWarning(savedLog, event.playerId) : null;
-      showToast(
-        joinDetails(
-          t('common.savedNamed', { name: describeEvent(t, event, game.mode, players) }),
-          warning && t(`penalties.warnings.${warning}`),
-        ),
-      );
-    });
+    writer.saveEvents(events, (savedLog) =>
+      showToast(describeSavedEvent(t, event, game.mode, players, savedLog)),
+    );
   }
 
   function startEvent(kind: EventKind): void {

@@ -28,7 +28,7 @@ import {
 import { formatPlayer } from '@/lacrosse/roster';
 import { findById } from '@/lib/collections';
 
-import { describeEvent, getNoPlayerLabel } from './describe-event';
+import { describeEvent, describeSavedEvent, getNoPlayerLabel } from './describe-event';
 import { AssistedGoalField, PenaltyFields, SlotKeyField } from './KindFields';
 import { PlayerPickerPage } from './PlayerPickerPage';
 import { StampFields } from './TimeFields';
@@ -58,12 +58,18 @@ export function EventEditorPage({ record, event, writer }: EventEditorPageProps)
     showForm();
   }
 
-  function finishEdit(
-    messageKey: 'common.savedNamed' | 'game.deleted',
-    described: MatchEventDraft,
-  ): void {
-    closeSheet();
-    showToast(t(messageKey, { name: describeEvent(t, described, game.mode, players) }));
+  function saveEvent(): void {
+    writer.saveEvents([draft], (savedLog) => {
+      closeSheet();
+      showToast(describeSavedEvent(t, draft, game.mode, players, savedLog));
+    });
+  }
+
+  function deleteEvent(): void {
+    writer.deleteEvent(event.id, () => {
+      closeSheet();
+      showToast(t('game.deleted', { name: describeEvent(t, event, game.mode, players) }));
+    });
   }
 
   if (page === 'player')
@@ -99,15 +105,11 @@ export function EventEditorPage({ record, event, writer }: EventEditorPageProps)
             <Button
               variant="destructive"
               label={t('common.delete')}
-              onPress={() => writer.deleteEvent(event.id, () => finishEdit('game.deleted', event))}
+              onPress={deleteEvent}
               testID="log-delete"
             />
           )}
-          <Button
-            label={t('common.save')}
-            onPress={() => writer.saveEvents([draft], () => finishEdit('common.savedNamed', draft))}
-            testID="log-save"
-          />
+          <Button label={t('common.save')} onPress={saveEvent} testID="log-save" />
         </>
       }
     >

@@ -2,7 +2,13 @@ import type { TFunction } from 'i18next';
 
 import { getKindLabel } from '@/i18n/labels';
 import type { Mode } from '@/lacrosse/formats';
-import type { EventKind, MatchEventDraft, Penalty } from '@/lacrosse/game';
+import {
+  findPenaltyWarning,
+  type EventKind,
+  type MatchEvent,
+  type MatchEventDraft,
+  type Penalty,
+} from '@/lacrosse/game';
 import { formatPlayer, type Player } from '@/lacrosse/roster';
 import { findById } from '@/lib/collections';
 import { formatDuration } from '@/lib/dates';
@@ -42,4 +48,20 @@ export function describeEvent(
   players: Player[],
 ): string {
   return joinDetails(getKindLabel(t, event.kind, mode), describeEventDetail(t, event, players));
+}
+
+/** The confirmation that `event` was saved, with any penalty warning that `savedLog` gives. */
+export function describeSavedEvent(
+  t: TFunction,
+  event: MatchEventDraft,
+  mode: Mode,
+  players: Player[],
+  savedLog: MatchEvent[],
+): string {
+  const warning =
+    event.penalty && event.playerId ? findPenaltyWarning(savedLog, event.playerId) : null;
+  return joinDetails(
+    t('common.savedNamed', { name: describeEvent(t, event, mode, players) }),
+    warning && t(`penalties.warnings.${warning}`),
+  );
 }
