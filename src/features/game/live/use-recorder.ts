@@ -12,7 +12,12 @@ import { listAssistableGoals, startEventDraft } from '@/lacrosse/game/event-draf
 
 import { describeSavedEvent } from '../log/describe-event';
 
-/** A second tap on the same one-tap shortcut within this interval is a double tap. */
+/**
+ * A second tap on the same one-tap shortcut within this interval is ignored. The guard in
+ * `components/double-tap.ts` is shorter and skips synthesised taps, so that it never blocks fast
+ * input across controls. A shortcut has no picker to absorb a slower or synthesised repeat, which
+ * would record a second event.
+ */
 const DOUBLE_TAP_MS = 400;
 
 /** An event that has its id and stamp, and waits for its player. */
