@@ -19,8 +19,7 @@ import { getStatLabel } from '@/i18n/labels';
 import {
   formatStat,
   getStatLine,
-  listGoalieColumns,
-  listPlayerColumns,
+  listColumnsForPlayer,
   MAX_RATING,
   type StatColumn,
 } from '@/lacrosse/game';
@@ -61,7 +60,7 @@ function TotalsCard({ player, stats }: { player: Player; stats: SeasonStats }): 
   const { mode } = useTeam();
   const line = getStatLine(stats.boxScore, player.id);
   const gameCount = stats.gameCountByPlayer[player.id] ?? 0;
-  const columns = uniq([...CORE_COLUMNS, ...listPlayerColumns(line), ...listGoalieColumns(line)]);
+  const columns = uniq([...CORE_COLUMNS, ...listColumnsForPlayer(stats.boxScore, player.id)]);
   const figures = [
     { label: t('statNames.games.long'), value: gameCount, testID: 'total-games' },
     ...columns.map((column) => ({

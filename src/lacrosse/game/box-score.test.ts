@@ -5,6 +5,7 @@ import {
   EMPTY_STAT_LINE,
   formatStat,
   getStatLine,
+  listColumnsForPlayer,
   listPlayerColumns,
   tallyLog,
 } from './box-score';
@@ -41,4 +42,18 @@ test("the opponent's penalty time is not ours", () => {
   expect(buildScoreFrom(buildEvent('e', 'opppenalty', null, { penalty })).total).toEqual(
     EMPTY_STAT_LINE,
   );
+});
+
+test('a player who lost no face-off has a face-off rate', () => {
+  const boxScore = buildScoreFrom(
+    buildEvent('a', 'faceoffwon', 'p5'),
+    buildEvent('b', 'faceofflost', 'p6'),
+  );
+  expect(listColumnsForPlayer(boxScore, 'p5')).toContain('faceoffRate');
+});
+
+test('only a player who faced a shot has a save rate', () => {
+  const boxScore = buildScoreFrom(buildEvent('a', 'save', 'p1'), buildEvent('b', 'oppgoal', 'p11'));
+  expect(listColumnsForPlayer(boxScore, 'p11')).toContain('saveRate');
+  expect(listColumnsForPlayer(boxScore, 'p7')).not.toContain('saveRate');
 });

@@ -96,6 +96,13 @@ export function listGoalieColumns(total: StatLine): StatColumn[] {
   return total.goalsAllowed > 0 ? ['goalsAllowed'] : [];
 }
 
+/** Lists the columns that the tables of `boxScore` show for one player. */
+export function listColumnsForPlayer(boxScore: BoxScore, playerId: string): StatColumn[] {
+  const { saves, goalsAllowed } = getStatLine(boxScore, playerId);
+  const goalieColumns = saves + goalsAllowed > 0 ? listGoalieColumns(boxScore.total) : [];
+  return [...listPlayerColumns(boxScore.total), ...goalieColumns];
+}
+
 /** Lists the players with a non-zero `key`, highest first. Ties keep the order of `players`. */
 export function rankPlayers(
   boxScore: BoxScore,
