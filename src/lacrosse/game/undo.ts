@@ -23,9 +23,15 @@ export function pushUndoEntry(
   return [...stack.slice(0, -1), { batchId, inverse: { saved: [], removedIds } }];
 }
 
-/** Returns the change that removes the most recently recorded batch. */
+/** Returns the most recent batch, unless it is an untimed goal, which belongs to an entered score. */
+export function findRemovableBatchId(log: MatchEvent[]): string | null {
+  const lastEvent = maxBy(log, (event) => event.sequence);
+  return lastEvent && lastEvent.period !== null ? lastEvent.batchId : null;
+}
+
+/** Returns the change that removes the most recent batch. It is empty if none is removable. */
 export function buildLastBatchRemoval(log: MatchEvent[]): LogChange {
-  const batchId = maxBy(log, (event) => event.sequence)?.batchId;
+  const batchId = findRemovableBatchId(log);
   return {
     saved: [],
     removedIds: log.filter((event) => event.batchId === batchId).map((event) => event.id),

@@ -7,7 +7,7 @@ import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { showToast } from '@/hooks/use-notices';
 import { useAllPlayers } from '@/hooks/use-players';
-import type { LogChange } from '@/lacrosse/game';
+import { findRemovableBatchId, type LogChange } from '@/lacrosse/game';
 
 import { describeEvent } from './describe-event';
 
@@ -22,7 +22,7 @@ export function UndoButton({
   const { game, log } = record;
   const players = useAllPlayers();
   const isLocked = useIsModeLocked(game);
-  const hasUndoEntries = useHasUndoEntries(game.id);
+  const canUndo = useHasUndoEntries(game.id) || findRemovableBatchId(log) !== null;
 
   function announceUndo({ saved: [event] }: LogChange): void {
     showToast(
@@ -36,7 +36,7 @@ export function UndoButton({
     <Chip
       icon="arrow-undo-outline"
       label={t('common.undo')}
-      disabled={isLocked || (log.length === 0 && !hasUndoEntries)}
+      disabled={isLocked || !canUndo}
       onPress={() => writer.undoLastChange(announceUndo)}
       testID="live-undo"
     />
