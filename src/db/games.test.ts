@@ -7,6 +7,7 @@ import {
   countScore,
   countScoreByPeriod,
   createFullAttendance,
+  dropUndoneEntries,
   EVENT_KINDS,
   pushUndoEntry,
   tallyLog,
@@ -85,6 +86,33 @@ test.each([
   const run = await openLiveGame();
   await saveEvents(run, 'game', GOAL, ASSIST);
   await expect(saveEvents(run, 'game', event)).rejects.toEqual(matchViolation(expectedCode));
+});
+
+describe.each([
+  ['a record', { saved: [buildEvent('save', 'save')], removedIds: [] }],
+  ['an edit', { saved: [{ ...GOAL, period: 2 }], removedIds: [] }],
+  ['a deletion', { saved: [], removedIds: ['goal'] }],
+])('the undo entry of %s', (_description, change) => {
+  let run;
+  let stack;
+
+  beforeEach(async () => {
+    run = await openLiveGame();
+    const results = [
+      await saveEvents(run, 'game', GOAL, ASSIST),
+      await run(writeLogChange, 'game', () => change),
+    ];
+    stack = results.map(({ inverse }) => ({ inverse, batchId: null }));
+  });
+
+  test('stays while its inverse is not committed', async () => {
+    expect(dropUndoneEntries(stack, await run(readLog, 'game'))).toEqual(stack);
+  });
+
+  test('is dropped once its inverse is committed', async () => {
+    await run(writeLogChange, 'game', () => stack[1].inverse);
+    expect(dropUndoneEntries(stack, await run(readLog, 'game'))).toEqual([stack[0]]);
+  });
 });
 
 test('only one game can be live', async () => {

@@ -1,11 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
+import type { Session } from '@/db/connection';
 import { writeLogChange, type LogWriteResult } from '@/db/match-events';
 import {
   buildLastBatchRemoval,
   countScore,
   createMatchEvent,
+  dropUndoneEntries,
   getSubstitutionStamp,
   pushUndoEntry,
   type LogChange,
@@ -21,6 +23,34 @@ import { useWrite } from './use-write';
 
 /** Undo stacks by game id. With an empty stack, as after a restart, Undo removes the last record. */
 const useUndoStacks = create<Partial<Record<string, UndoEntry[]>>>(() => ({}));
+
+function updateUndoStack(gameId: string, update: (stack: UndoEntry[]) => UndoEntry[]): void {
+  useUndoStacks.setState((stacks) => ({ [gameId]: update(stacks[gameId] ?? []) }));
+}
+
+type ChangeBuilder = (log: MatchEvent[]) => LogChange;
+
+/**
+ * One tap of Undo. `buildChange` selects its entry inside the transaction, where the stored log
+ * shows whether an earlier tap has committed, and reuses it on a retry. Call `removeEntry` only
+ * after the commit, so that a failed write leaves the entry on the stack.
+ */
+function createUndoRequest(gameId: string): {
+  buildChange: ChangeBuilder;
+  removeEntry: () => void;
+} {
+  let change: LogChange | undefined;
+  return {
+    buildChange: (log) => {
+      if (change) return change;
+      updateUndoStack(gameId, (stack) => dropUndoneEntries(stack, log));
+      change = useUndoStacks.getState()[gameId]?.at(-1)?.inverse ?? buildLastBatchRemoval(log);
+      return change;
+    },
+    removeEntry: () =>
+      updateUndoStack(gameId, (stack) => stack.filter(({ inverse }) => inverse !== change)),
+  };
+}
 
 /** Call after a log was rewritten by anything other than a `GameLogWriter`. */
 export function clearUndoStacks(): void {
@@ -40,11 +70,11 @@ export interface GameLogWriter {
 
 export function useGameLogWriter(gameId: string): GameLogWriter {
   const patchRecord = usePatchGameRecord(gameId);
-  const write = useWrite<(log: MatchEvent[]) => LogChange, LogWriteResult>(
-    ['results'],
-    (session, buildChange) => writeLogChange(session, gameId, buildChange),
-    'append',
-  );
+  const writeChange = (session: Session, buildChange: ChangeBuilder): Promise<LogWriteResult> =>
+    writeLogChange(session, gameId, buildChange);
+  const write = useWrite(['results'], writeChange, 'append');
+  // The next Undo selects the same entry as a failed one, so it supersedes that attempt.
+  const writeUndo = useWrite(['results'], writeChange, 'autosave');
 
   function publishLog(log: MatchEvent[]): void {
     patchRecord((record) => ({ ...record, log, game: { ...record.game, ...countScore(log) } }));
@@ -54,11 +84,21 @@ export function useGameLogWriter(gameId: string): GameLogWriter {
   function applyChange(change: LogChange, onSuccess?: (log: MatchEvent[]) => void): void {
     write(() => change, {
       onSuccess: ({ log, inverse }) => {
-        useUndoStacks.setState((stacks) => ({
-          [gameId]: pushUndoEntry(stacks[gameId] ?? [], change, inverse),
-        }));
+        updateUndoStack(gameId, (stack) => pushUndoEntry(stack, change, inverse));
         publishLog(log);
         onSuccess?.(log);
+      },
+    });
+  }
+
+  function undoLastChange(onSuccess: (redo: LogChange) => void): void {
+    const { buildChange, removeEntry } = createUndoRequest(gameId);
+    writeUndo(buildChange, {
+      onSuccess: ({ log, inverse }) => {
+        removeEntry();
+        if (inverse.saved.length === 0 && inverse.removedIds.length === 0) return;
+        publishLog(log);
+        onSuccess(inverse);
       },
     });
   }
@@ -67,16 +107,7 @@ export function useGameLogWriter(gameId: string): GameLogWriter {
     saveEvents: (events, onSuccess) => applyChange({ saved: events, removedIds: [] }, onSuccess),
     deleteEvent: (eventId, onSuccess) =>
       applyChange({ saved: [], removedIds: [eventId] }, onSuccess),
-    undoLastChange: (onSuccess) => {
-      const stack = useUndoStacks.getState()[gameId] ?? [];
-      useUndoStacks.setState({ [gameId]: stack.slice(0, -1) });
-      write((log) => stack.at(-1)?.inverse ?? buildLastBatchRemoval(log), {
-        onSuccess: ({ log, inverse }) => {
-          publishLog(log);
-          onSuccess(inverse);
-        },
-      });
-    },
+    undoLastChange,
   };
 }
 

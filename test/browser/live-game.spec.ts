@@ -1,5 +1,6 @@
 import {
   expectTexts,
+  failNextCommit,
   fillFields,
   findAll,
   findFirst,
@@ -19,6 +20,16 @@ test('a goal with its assist takes three taps, and one Undo removes both', async
   await expect(findAll(page, 'log-row')).toHaveText([/Assist.*#9/, /Goal.*#7/]);
   await tapEach(page, 'live-undo');
   await expect(findAll(page, 'log-row')).toHaveCount(0);
+});
+
+test('after a failed Undo, the next one removes the same event', async ({ page }) => {
+  await tapEach(page, 'quick-save', 'quick-oppgoal');
+  await expectTexts(page, { 'score-them': '1' });
+  await failNextCommit(page);
+  await tapEach(page, 'live-undo');
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+  await tapEach(page, 'live-undo');
+  await expect(findAll(page, 'log-row')).toHaveText([/Save/]);
 });
 
 test('the Assist button takes the latest goal without one, and excludes its scorer', async ({

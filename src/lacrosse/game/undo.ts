@@ -1,4 +1,7 @@
-import { maxBy } from 'es-toolkit/array';
+import { dropRightWhile, maxBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+
+import { findById } from '@/lib/collections';
 
 import type { LogChange } from './log';
 import type { MatchEvent } from './types';
@@ -21,6 +24,18 @@ export function pushUndoEntry(
   if (batchId === null || top?.batchId !== batchId) return [...stack, { inverse, batchId }];
   const removedIds = [...top.inverse.removedIds, ...inverse.removedIds];
   return [...stack.slice(0, -1), { batchId, inverse: { saved: [], removedIds } }];
+}
+
+function isChangeApplied(log: MatchEvent[], { saved, removedIds }: LogChange): boolean {
+  return (
+    removedIds.every((id) => !findById(log, id)) &&
+    saved.every((event) => isEqual(event, findById(log, event.id)))
+  );
+}
+
+/** Returns `stack` without the top entries whose inverse `log` already reflects. */
+export function dropUndoneEntries(stack: UndoEntry[], log: MatchEvent[]): UndoEntry[] {
+  return dropRightWhile(stack, ({ inverse }) => isChangeApplied(log, inverse));
 }
 
 /** Returns the most recent batch, unless it is an untimed goal, which belongs to an entered score. */
