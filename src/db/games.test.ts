@@ -2,6 +2,7 @@ import { range, sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
 
 import {
+  applyClockCommand,
   buildBoxScore,
   buildLastBatchRemoval,
   countScore,
@@ -32,6 +33,7 @@ import { findLiveGame, readGameRecord } from './game-records';
 import {
   endGame,
   enterFinalScore,
+  saveLiveClock,
   setStartingLineup,
   startGame,
   startUnscheduledGame,
@@ -196,6 +198,14 @@ test.each([
   await saveEvents(run, 'game', ...events);
   await run(endGame, 'game', buildContext());
   expect((await readGame(run)).period).toBe(expectedPeriod);
+});
+
+test('a late clock write does not restart a final game', async () => {
+  const run = await openLiveGame();
+  const clock = applyClockCommand(await readGame(run), { type: 'start' }, 0);
+  await run(endGame, 'game', buildContext());
+  await run(saveLiveClock, 'game', clock);
+  expect((await readGame(run)).runningSince).toBeNull();
 });
 
 test('a score-only result is stored as goals with no player or time', async () => {

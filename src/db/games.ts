@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { range } from 'es-toolkit/math';
 
 import {
@@ -60,9 +60,18 @@ export async function setStartingLineup(
   await session.update(games).set({ lineupId }).where(eq(games.id, gameId));
 }
 
-export async function saveClock(session: Session, gameId: string, clock: Clock): Promise<void> {
+async function saveClock(session: Session, gameId: string, clock: Clock): Promise<void> {
   await assertModeUnlocked(session, gameId);
   await session.update(games).set(clock).where(eq(games.id, gameId));
+}
+
+/** Changes nothing unless the game is live, because a retry or a toast can outlast the game. */
+export async function saveLiveClock(session: Session, gameId: string, clock: Clock): Promise<void> {
+  await assertModeUnlocked(session, gameId);
+  await session
+    .update(games)
+    .set(clock)
+    .where(and(eq(games.id, gameId), eq(games.status, 'live')));
 }
 
 export async function updateClock(

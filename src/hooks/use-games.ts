@@ -11,7 +11,7 @@ import {
 import {
   endGame,
   enterFinalScore,
-  saveClock,
+  saveLiveClock,
   setStartingLineup,
   startGame,
   startUnscheduledGame,
@@ -75,14 +75,22 @@ export function useSetStartingLineup(gameId: string): Write<string | null> {
   return useWrite(['games'], (session, lineupId) => setStartingLineup(session, gameId, lineupId));
 }
 
+function replaceLiveClock(record: GameRecord, clock: Clock): GameRecord {
+  return record.game.status === 'live' ? { ...record, game: { ...record.game, ...clock } } : record;
+}
+
 /** Updates the cache first, so that an event tapped right afterwards gets the new period and time. */
 export function useUpdateClock(game: Game): (command: ClockCommand) => void {
   const { id } = game;
   const patchRecord = usePatchGameRecord(id);
-  const write = useWrite<Clock>([], (session, clock) => saveClock(session, id, clock), 'autosave');
+  const write = useWrite<Clock>(
+    [],
+    (session, clock) => saveLiveClock(session, id, clock),
+    'autosave',
+  );
   return useLatestCallback((command: ClockCommand) => {
     const clock = applyClockCommand(game, command, Date.now());
-    patchRecord((record) => ({ ...record, game: { ...record.game, ...clock } }));
+    patchRecord((record) => replaceLiveClock(record, clock));
     write(clock);
   });
 }

@@ -34,6 +34,18 @@ test('returning to a period resumes it where it ended', () => {
   expect(clock).toMatchObject({ period: 1, clockMs: 1234, endedPeriodsMs: [] });
 });
 
+test('restoring a running clock keeps the seconds since the period changed', () => {
+  const advanced = applyClockCommand(RUNNING_GAME, { type: 'setPeriod', period: 2 }, 1_055_000);
+  const clock = applyClockCommand(advanced, { type: 'restore', previous: RUNNING_GAME }, 1_060_000);
+  expect(clock).toEqual({
+    period: 1,
+    clockMs: 6 * MINUTE_MS,
+    runningSince: 1_060_000,
+    endedPeriodsMs: [],
+    timing: RUNNING_GAME.timing,
+  });
+});
+
 test('every period after regulation has the overtime length', () => {
   expect([4, 5, 12].map((period) => getPeriodMs(RUNNING_GAME.timing, period) / MINUTE_MS)).toEqual([
     12, 4, 4,

@@ -31,7 +31,9 @@ export type ClockCommand =
   | { type: 'pause' }
   | { type: 'setPeriod'; period: number }
   | { type: 'setElapsed'; clockMs: number }
-  | { type: 'setTiming'; timing: Timing };
+  | { type: 'setTiming'; timing: Timing }
+  /** Continues `previous` as if no command had followed it. */
+  | { type: 'restore'; previous: Clock };
 
 function changePeriod(clock: Clock, period: number): Clock {
   const elapsedByPeriod = [...clock.endedPeriodsMs, clock.clockMs];
@@ -45,14 +47,19 @@ function changePeriod(clock: Clock, period: number): Clock {
   };
 }
 
-/** Every command is idempotent, so a retry cannot apply one twice. */
-export function applyClockCommand(clock: Clock, command: ClockCommand, now: number): Clock {
-  const sampled: Clock = {
+/** Returns only the clock fields of `clock`, with its elapsed time sampled at `now`. */
+function sampleClock(clock: Clock, now: number): Clock {
+  return {
     ...readClock(clock, now),
     runningSince: clock.runningSince === null ? null : now,
     endedPeriodsMs: clock.endedPeriodsMs,
     timing: clock.timing,
   };
+}
+
+/** Every command is idempotent, so a retry cannot apply one twice. */
+export function applyClockCommand(clock: Clock, command: ClockCommand, now: number): Clock {
+  const sampled = sampleClock(clock, now);
   switch (command.type) {
     case 'start':
       return { ...sampled, runningSince: now };
@@ -67,6 +74,8 @@ export function applyClockCommand(clock: Clock, command: ClockCommand, now: numb
       };
     case 'setTiming':
       return { ...sampled, timing: command.timing };
+    case 'restore':
+      return sampleClock({ ...command.previous, timing: clock.timing }, now);
   }
 }
 

@@ -84,7 +84,7 @@ export function Scoreboard({
   function advancePeriod(): void {
     const undo = {
       label: t('common.undo'),
-      onPress: () => updateClock({ type: 'setPeriod', period }),
+      onPress: () => updateClock({ type: 'restore', previous: game }),
     };
     updateClock({ type: 'setPeriod', period: period + 1 });
     showToast(t('game.periodEnded', { period: getPeriodLabel(t, timing, period) }), undo);
