@@ -33,6 +33,7 @@ import { findLiveGame, readGameRecord } from './game-records';
 import {
   endGame,
   enterFinalScore,
+  revertGameStart,
   saveLiveClock,
   setStartingLineup,
   startGame,
@@ -49,6 +50,13 @@ async function openLiveGame() {
   await fillLineup(run);
   await addGame(run, 'game');
   await run(startGame, 'team', 'game');
+  return run;
+}
+
+/** The clock has been running since the epoch time 0. */
+async function openRunningGame() {
+  const run = await openLiveGame();
+  await run(updateClock, 'game', { type: 'start' }, buildContext(0));
   return run;
 }
 
@@ -132,6 +140,7 @@ test.each([
     'the attendance',
     (run) => run(saveAttendance, 'game', createFullAttendance('p1'), buildContext()),
   ],
+  ['the start', (run) => run(revertGameStart, 'game')],
   ['the event', (run) => run(deleteEvent, 'game', 'single')],
 ])('the mode lock protects %s', async (_description, attemptWrite) => {
   const run = await openLiveGame();
@@ -198,6 +207,44 @@ test.each([
   await saveEvents(run, 'game', ...events);
   await run(endGame, 'game', buildContext());
   expect((await readGame(run)).period).toBe(expectedPeriod);
+});
+
+describe('reverting the start', () => {
+  test('makes the game scheduled, with a reset clock', async () => {
+    const run = await openRunningGame();
+    await run(updateClock, 'game', { type: 'setElapsed', clockMs: 1000 }, buildContext());
+    await run(revertGameStart, 'game');
+    expect(await readGame(run)).toMatchObject({
+      status: 'scheduled',
+      clockMs: 0,
+      runningSince: null,
+    });
+  });
+
+  test('removes the appearances of the starters', async () => {
+    const run = await openLiveGame();
+    await run(revertGameStart, 'game');
+    expect(await run(listAppearances, 'game')).toEqual([]);
+  });
+
+  test("makes the game follow the team's periods again", async () => {
+    const run = await openLiveGame();
+    await run(revertGameStart, 'game');
+    await run(
+      updateTeam,
+      'team',
+      { name: 'Herons', format: 'sixes', timing: null },
+      buildContext(),
+    );
+    expect((await readGame(run)).timing.periodMs).toBe(8 * MINUTE_MS);
+  });
+
+  test('does nothing once the log has an event', async () => {
+    const run = await openLiveGame();
+    await saveEvents(run, 'game', GOAL);
+    await run(revertGameStart, 'game');
+    expect((await readGame(run)).status).toBe('live');
+  });
 });
 
 test('a late clock write does not restart a final game', async () => {

@@ -1,11 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 import { range } from 'es-toolkit/math';
+import { isEqual } from 'es-toolkit/predicate';
 
 import {
   applyClockCommand,
+  canRevertStart,
   createMatchEvent,
   dropUnplayedOvertime,
   listSurplusGoals,
+  OPENING_STAMP,
   type Clock,
   type ClockCommand,
   type EventKind,
@@ -16,6 +19,7 @@ import {
 import { listAssignedIds } from '@/lacrosse/lineup';
 import { RuleViolationError } from '@/lacrosse/rule-violation';
 import { createEventDetails } from '@/lacrosse/schedule';
+import { getTeamTiming } from '@/lacrosse/team';
 
 import { addAppearances } from './appearances';
 import type { Session, WriteContext } from './connection';
@@ -24,7 +28,7 @@ import { findLiveGame, readGameRecord, readGameRow, type GameRecord } from './ga
 import { readLog, writeLogChange } from './match-events';
 import { assertModeUnlocked } from './mode-lock';
 import { saveRotationPlan } from './rotation-plans';
-import { events, games } from './schema';
+import { appearances, events, games } from './schema';
 
 /** Stores the projected start of a scheduled game, which no longer follows its team from here on. */
 async function writeGameStart(session: Session, { game, plan }: GameRecord): Promise<void> {
@@ -50,6 +54,28 @@ export async function startUnscheduledGame(
   await createEvent(session, teamId, { ...createEventDetails('game', now.toISOString()), id });
   await startGame(session, teamId, id);
   return id;
+}
+
+/** Returns a live game with an empty log to scheduled. Its attendance and rotation plan stay. */
+export async function revertGameStart(session: Session, gameId: string): Promise<void> {
+  await assertModeUnlocked(session, gameId);
+  const { game, team } = await readGameRow(session, gameId);
+  if (!canRevertStart(game, await readLog(session, gameId))) return;
+  await session.delete(appearances).where(eq(appearances.gameId, gameId));
+  await session
+    .update(games)
+    .set({
+      status: 'scheduled',
+      ...OPENING_STAMP,
+      runningSince: null,
+      endedPeriodsMs: [],
+      // A timing copied from the team follows the team again; one set for this game stays.
+      timing: isEqual(game.timing, getTeamTiming(team)) ? null : game.timing,
+      slots: [],
+      starters: {},
+      squad: [],
+    })
+    .where(eq(games.id, gameId));
 }
 
 export async function setStartingLineup(

@@ -11,6 +11,7 @@ import {
 import {
   endGame,
   enterFinalScore,
+  revertGameStart,
   saveLiveClock,
   setStartingLineup,
   startGame,
@@ -69,6 +70,10 @@ export function useStartUnscheduledGame(): Write<void, string> {
   return useWrite(['results', 'events'], (session, _input, context) =>
     startUnscheduledGame(session, id, context),
   );
+}
+
+export function useRevertGameStart(): Write<string> {
+  return useWrite(['games', 'results', 'events'], revertGameStart);
 }
 
 export function useSetStartingLineup(gameId: string): Write<string | null> {

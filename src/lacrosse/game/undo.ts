@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { findById } from '@/lib/collections';
 
 import type { LogChange } from './log';
-import type { MatchEvent } from './types';
+import type { Game, MatchEvent } from './types';
 
 export interface UndoEntry {
   inverse: LogChange;
@@ -51,4 +51,9 @@ export function buildLastBatchRemoval(log: MatchEvent[]): LogChange {
     saved: [],
     removedIds: log.filter((event) => event.batchId === batchId).map((event) => event.id),
   };
+}
+
+/** A live game can return to scheduled while its log is empty. */
+export function canRevertStart(game: Game, log: MatchEvent[]): boolean {
+  return game.status === 'live' && log.length === 0;
 }

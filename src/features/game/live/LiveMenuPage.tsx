@@ -3,12 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Row } from '@/components/Row';
-import { NamePage, SheetPage, useCloseSheet } from '@/components/sheet';
+import { ConfirmPage, NamePage, SheetPage, useCloseSheet } from '@/components/sheet';
 import { useUpdateEvent } from '@/hooks/use-events';
-import type { GameRecord } from '@/hooks/use-games';
+import { clearUndoStacks } from '@/hooks/use-game-log';
+import { useRevertGameStart, type GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
+import { showToast, useNotices } from '@/hooks/use-notices';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { describeTiming } from '@/i18n/labels';
+import { canRevertStart } from '@/lacrosse/game';
 
 import { TimingPage } from '../TimingPage';
 
@@ -20,18 +23,40 @@ export function LiveMenuPage({
   onAddMissed: () => void;
 }): ReactElement {
   const t = useTranslator();
-  const { game, event } = record;
+  const { game, event, log } = record;
   const { showsExtraEvents } = useSettings();
   const updateSettings = useUpdateSettings();
   const updateEvent = useUpdateEvent(event.id);
+  const revertGameStart = useRevertGameStart();
+  // A failed write may hold an event, which a retry would add to a scheduled game.
+  const hasFailedWrites = useNotices(({ failedWrites }) => failedWrites.length > 0);
   const closeSheet = useCloseSheet();
-  const [page, setPage] = useState<'menu' | 'opponent' | 'timing'>('menu');
+  const [page, setPage] = useState<'menu' | 'opponent' | 'timing' | 'revert'>('menu');
 
   function openAttendance(): void {
     closeSheet();
     router.navigate(`/event/${event.id}`);
   }
 
+  function handleReverted(): void {
+    clearUndoStacks();
+    closeSheet();
+    router.dismissTo(`/game/${game.id}`);
+    showToast(t('game.reverted'));
+  }
+
+  if (page === 'revert') {
+    return (
+      <ConfirmPage
+        title={t('game.revertTitle')}
+        message={t('game.revertMessage')}
+        confirmLabel={t('game.revert')}
+        isDestructive
+        onConfirm={() => revertGameStart(game.id, { onSuccess: handleReverted })}
+        onCancel={() => setPage('menu')}
+      />
+    );
+  }
   if (page === 'timing') return <TimingPage game={game} />;
   if (page === 'opponent') {
     return (
@@ -80,6 +105,15 @@ export function LiveMenuPage({
           onPress={() => updateSettings({ showsExtraEvents: !showsExtraEvents })}
           testID="toggle-extra-events"
         />
+        {canRevertStart(game, log) && !hasFailedWrites && (
+          <Row
+            icon="arrow-undo-outline"
+            title={t('game.revert')}
+            subtitle={t('game.revertHint')}
+            onPress={() => setPage('revert')}
+            testID="live-revert"
+          />
+        )}
       </View>
     </SheetPage>
   );
