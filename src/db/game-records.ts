@@ -50,7 +50,8 @@ export interface LiveGameSummary extends Score {
 type TeamRow = typeof teams.$inferSelect;
 type GameRow = Pick<GameRecord, 'event' | 'game' | 'plan'> & { team: TeamRow };
 
-async function selectGame(session: Session, gameId: string): Promise<GameRow[]> {
+/** Returns one row, or none if the game does not exist. */
+export async function selectGame(session: Session, gameId: string): Promise<GameRow[]> {
   const rows = await session
     .select({ event: events, game: games, team: teams, plan: rotationPlans })
     .from(games)

@@ -11,6 +11,7 @@ import {
   dropUndoneEntries,
   EVENT_KINDS,
   pushUndoEntry,
+  readClock,
   tallyLog,
 } from '@/lacrosse/game';
 import { changeEventKind, listAssistableGoals } from '@/lacrosse/game/event-drafts';
@@ -29,11 +30,12 @@ import {
 import { listAppearances, saveGameReview } from './appearances';
 import { saveAttendance } from './attendance';
 import { deleteEvent } from './events';
-import { findLiveGame, readGameRecord } from './game-records';
+import { findLiveGame, readGameRecord, selectGame } from './game-records';
 import {
   endGame,
   enterFinalScore,
   revertGameStart,
+  saveClockCheckpoint,
   saveLiveClock,
   setStartingLineup,
   startGame,
@@ -244,6 +246,29 @@ describe('reverting the start', () => {
     await saveEvents(run, 'game', GOAL);
     await run(revertGameStart, 'game');
     expect((await readGame(run)).status).toBe('live');
+  });
+});
+
+describe('a clock checkpoint', () => {
+  test('keeps the elapsed time when the device time is set back', async () => {
+    const run = await openRunningGame();
+    await run(saveClockCheckpoint, 'game', 5 * MINUTE_MS);
+    expect(readClock(await readGame(run), 0).clockMs).toBe(5 * MINUTE_MS);
+  });
+
+  test.each([
+    ['final', (run) => run(endGame, 'game', buildContext(1000))],
+    ['scheduled again', (run) => run(revertGameStart, 'game')],
+    ['mode-locked', (run) => run(setTeamMode, 'team', 'women')],
+    ['deleted', (run) => run(deleteEvent, 'game', 'single')],
+    ['paused', (run) => run(updateClock, 'game', { type: 'pause' }, buildContext(1000))],
+    ['sampled later', (run) => run(saveClockCheckpoint, 'game', 6 * MINUTE_MS)],
+  ])('does not change a game that is %s', async (_description, changeGame) => {
+    const run = await openRunningGame();
+    await changeGame(run);
+    const expected = await run(selectGame, 'game');
+    await run(saveClockCheckpoint, 'game', 5 * MINUTE_MS);
+    expect(await run(selectGame, 'game')).toEqual(expected);
   });
 });
 

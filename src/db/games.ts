@@ -5,8 +5,10 @@ import { isEqual } from 'es-toolkit/predicate';
 import {
   applyClockCommand,
   canRevertStart,
+  createClockCheckpoint,
   createMatchEvent,
   dropUnplayedOvertime,
+  isModeLocked,
   listSurplusGoals,
   OPENING_STAMP,
   type Clock,
@@ -24,7 +26,13 @@ import { getTeamTiming } from '@/lacrosse/team';
 import { addAppearances } from './appearances';
 import type { Session, WriteContext } from './connection';
 import { createEvent } from './events';
-import { findLiveGame, readGameRecord, readGameRow, type GameRecord } from './game-records';
+import {
+  findLiveGame,
+  readGameRecord,
+  readGameRow,
+  selectGame,
+  type GameRecord,
+} from './game-records';
 import { readLog, writeLogChange } from './match-events';
 import { assertModeUnlocked } from './mode-lock';
 import { saveRotationPlan } from './rotation-plans';
@@ -108,6 +116,18 @@ export async function updateClock(
 ): Promise<void> {
   const { game } = await readGameRow(session, gameId);
   await saveClock(session, gameId, applyClockCommand(game, command, now.getTime()));
+}
+
+/** Resamples the stored clock. Skips a game that is deleted, not live, mode-locked or paused. */
+export async function saveClockCheckpoint(
+  session: Session,
+  gameId: string,
+  now: number,
+): Promise<void> {
+  const [row] = await selectGame(session, gameId);
+  if (row?.game.status !== 'live' || isModeLocked(row.game, row.team.mode)) return;
+  const checkpoint = createClockCheckpoint(row.game, now);
+  if (checkpoint) await saveClock(session, gameId, checkpoint);
 }
 
 export async function endGame(

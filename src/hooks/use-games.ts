@@ -1,4 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { listAppearances, saveGameReview, type GameReview } from '@/db/appearances';
@@ -12,6 +14,7 @@ import {
   endGame,
   enterFinalScore,
   revertGameStart,
+  saveClockCheckpoint,
   saveLiveClock,
   setStartingLineup,
   startGame,
@@ -20,6 +23,7 @@ import {
 } from '@/db/games';
 import {
   applyClockCommand,
+  createClockCheckpoint,
   type Appearance,
   type Clock,
   type ClockCommand,
@@ -28,6 +32,7 @@ import {
 } from '@/lacrosse/game';
 
 import { useDatabaseQuery } from './use-database';
+import { useIsModeLocked } from './use-mode-lock';
 import { useTeam } from './use-teams';
 import { useWrite, type Write } from './use-write';
 
@@ -97,6 +102,41 @@ export function useUpdateClock(game: Game): (command: ClockCommand) => void {
     const clock = applyClockCommand(game, command, Date.now());
     patchRecord((record) => replaceLiveClock(record, clock));
     write(clock);
+  });
+}
+
+/** Calls `onLeave` when the app leaves the foreground, and when the caller unmounts. */
+function useLeaveListener(onLeave: () => void): void {
+  const handleLeave = useLatestCallback(onLeave);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') handleLeave();
+    });
+    return () => {
+      subscription.remove();
+      handleLeave();
+    };
+  }, [handleLeave]);
+}
+
+/** Checkpoints a running clock when the caller can no longer watch for a change of device time. */
+export function useClockCheckpoints(game: Game): void {
+  const isLocked = useIsModeLocked(game);
+  const patchRecord = usePatchGameRecord(game.id);
+  const write = useWrite<number>(
+    [],
+    (session, now) => saveClockCheckpoint(session, game.id, now),
+    'autosave',
+  );
+  useLeaveListener(() => {
+    if (isLocked || game.runningSince === null) return;
+    const now = Date.now();
+    // `game` can be stale at unmount, so the cache and the database each resample their own clock.
+    patchRecord((record) => {
+      const checkpoint = createClockCheckpoint(record.game, now);
+      return checkpoint ? replaceLiveClock(record, checkpoint) : record;
+    });
+    write(now);
   });
 }
 

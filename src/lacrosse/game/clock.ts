@@ -79,6 +79,14 @@ export function applyClockCommand(clock: Clock, command: ClockCommand, now: numb
   }
 }
 
+/**
+ * Resamples a running `clock`, so that a device time set back later cannot rewind it past `now`.
+ * Returns null if it is paused, or if its own sample is not older than `now`.
+ */
+export function createClockCheckpoint(clock: Clock, now: number): Clock | null {
+  return clock.runningSince !== null && clock.runningSince < now ? sampleClock(clock, now) : null;
+}
+
 /** Returns the last period of regulation, or the last overtime period with an event in `log`. */
 export function getLastRecordedPeriod(timing: Timing, log: MatchEvent[]): number {
   return Math.max(timing.periodCount, log.at(-1)?.period ?? 0);

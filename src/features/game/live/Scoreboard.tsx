@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useAlertOnRise } from '@/hooks/use-alert-on-rise';
 import { useGameClock } from '@/hooks/use-game-clock';
-import { useUpdateClock } from '@/hooks/use-games';
+import { useClockCheckpoints, useUpdateClock } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -78,6 +78,7 @@ export function Scoreboard({
   const t = useTranslator();
   const styles = useStyles();
   const updateClock = useUpdateClock(game);
+  useClockCheckpoints(game);
   const { period, timing } = game;
   const isRunning = game.runningSince !== null;
 
