@@ -7,6 +7,7 @@ export * from './mode-lock';
 export * from './on-field';
 export * from './penalties';
 export * from './playing-time';
+export * from './review';
 export * from './score';
 export * from './types';
 export * from './undo';

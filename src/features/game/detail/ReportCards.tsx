@@ -16,7 +16,7 @@ import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useAllPlayers } from '@/hooks/use-players';
 import {
   buildBoxScore,
-  listRecordedPlayerIds,
+  listAppearedPlayers,
   tallyLog,
   type Game,
   type MatchEvent,
@@ -34,15 +34,11 @@ export function BoxScoreCard({ record: { game, log } }: { record: GameRecord }):
   const appearances = useAppearances(game.id);
   if (!appearances || log.every(({ period, playerId }) => period === null && playerId === null))
     return null;
-  const appearedIds = [
-    ...listRecordedPlayerIds(game, log),
-    ...appearances.map(({ playerId }) => playerId),
-  ];
   return (
     <Card title={t('game.boxScore')}>
       <BoxScoreTables
         boxScore={buildBoxScore(tallyLog(log))}
-        players={players.filter(({ id }) => appearedIds.includes(id))}
+        players={listAppearedPlayers(game, log, appearances, players)}
         mode={game.mode}
       />
     </Card>

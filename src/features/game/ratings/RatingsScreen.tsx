@@ -18,7 +18,12 @@ import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useAllPlayers } from '@/hooks/use-players';
 import { getEventTitle } from '@/i18n/labels';
-import { formatScore, listRecordedPlayerIds, type Appearance } from '@/lacrosse/game';
+import {
+  formatScore,
+  listAppearedPlayers,
+  listRecordedPlayerIds,
+  type Appearance,
+} from '@/lacrosse/game';
 import type { Player } from '@/lacrosse/roster';
 import { findById } from '@/lib/collections';
 import { joinDetails } from '@/lib/text';
@@ -54,7 +59,7 @@ function RatingsEditor({
   const recordedIds = listRecordedPlayerIds(game, log);
   const findAppearance = (id: string): Appearance | undefined =>
     draft.appearances.find(({ playerId }) => playerId === id);
-  const appeared = players.filter(({ id }) => recordedIds.includes(id) || findAppearance(id));
+  const appeared = listAppearedPlayers(game, log, draft.appearances, players);
   const tickable = players.filter(
     ({ id, archived }) => !recordedIds.includes(id) && (!archived || findAppearance(id)),
   );
