@@ -33,20 +33,35 @@ export async function addAppearances(
     .onConflictDoNothing();
 }
 
-/** Replaces the appearances, ratings and notes of a game. */
+/** Replaces the appearances and ratings of a game. */
+export async function saveAppearances(
+  session: Session,
+  gameId: string,
+  entries: Appearance[],
+): Promise<void> {
+  await assertModeUnlocked(session, gameId);
+  await session.delete(appearances).where(eq(appearances.gameId, gameId));
+  if (entries.length === 0) return;
+  await session.insert(appearances).values(entries.map((entry) => ({ ...entry, gameId })));
+}
+
+export async function saveGameNotes(
+  session: Session,
+  gameId: string,
+  notes: string,
+): Promise<void> {
+  await assertModeUnlocked(session, gameId);
+  await session
+    .update(games)
+    .set({ notes: parseOptionalText(notes, MAX_NOTES_LENGTH) })
+    .where(eq(games.id, gameId));
+}
+
 export async function saveGameReview(
   session: Session,
   gameId: string,
   review: GameReview,
 ): Promise<void> {
-  await assertModeUnlocked(session, gameId);
-  await session
-    .update(games)
-    .set({ notes: parseOptionalText(review.notes, MAX_NOTES_LENGTH) })
-    .where(eq(games.id, gameId));
-  await session.delete(appearances).where(eq(appearances.gameId, gameId));
-  if (review.appearances.length === 0) return;
-  await session
-    .insert(appearances)
-    .values(review.appearances.map((appearance) => ({ ...appearance, gameId })));
+  await saveGameNotes(session, gameId, review.notes);
+  await saveAppearances(session, gameId, review.appearances);
 }

@@ -27,7 +27,7 @@ import {
   saveEvents,
 } from '@test/support/database';
 
-import { listAppearances, saveGameReview } from './appearances';
+import { listAppearances, saveAppearances, saveGameNotes } from './appearances';
 import { saveAttendance } from './attendance';
 import { deleteEvent } from './events';
 import { findLiveGame, readGameRecord, selectGame } from './game-records';
@@ -137,7 +137,8 @@ test('only one game can be live', async () => {
 test.each([
   ['the log', (run) => saveEvents(run, 'game', GOAL)],
   ['the clock', (run) => run(updateClock, 'game', { type: 'start' }, buildContext())],
-  ['the ratings', (run) => run(saveGameReview, 'game', { notes: '', appearances: [] })],
+  ['the ratings', (run) => run(saveAppearances, 'game', [])],
+  ['the notes', (run) => run(saveGameNotes, 'game', '')],
   [
     'the attendance',
     (run) => run(saveAttendance, 'game', createFullAttendance('p1'), buildContext()),

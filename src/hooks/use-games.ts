@@ -1,9 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { debounce } from 'es-toolkit/function';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { listAppearances, saveGameReview, type GameReview } from '@/db/appearances';
+import {
+  listAppearances,
+  saveAppearances,
+  saveGameNotes,
+  saveGameReview,
+  type GameReview,
+} from '@/db/appearances';
 import {
   findGameRecord,
   findLiveGame,
@@ -34,9 +41,11 @@ import {
 import { useDatabaseQuery } from './use-database';
 import { useIsModeLocked } from './use-mode-lock';
 import { useTeam } from './use-teams';
-import { useWrite, type Write } from './use-write';
+import { useOptimisticWrite, useWrite, type Write } from './use-write';
 
 export type { GameRecord };
+
+const NOTES_DEBOUNCE_MS = 400;
 
 /** Null if the active team has no such game. A scheduled game shows how it would start now. */
 export function useGameRecord(gameId: string): GameRecord | null | undefined {
@@ -162,6 +171,31 @@ export function useAppearances(gameId: string): Appearance[] | undefined {
   return useDatabaseQuery(['appearances', gameId], ['games', 'events'], (session) =>
     listAppearances(session, gameId),
   );
+}
+
+export function useAutosaveAppearances(gameId: string): (appearances: Appearance[]) => void {
+  return useOptimisticWrite<Appearance[]>(
+    ['appearances', gameId],
+    'results',
+    (session, appearances) => saveAppearances(session, gameId, appearances),
+  );
+}
+
+/** Stores the latest `notes` after a pause in typing, or at once on leaving the screen or the app. */
+export function useAutosaveGameNotes(gameId: string): (notes: string) => void {
+  const patchRecord = usePatchGameRecord(gameId);
+  const write = useWrite<string>(
+    [],
+    (session, notes) => saveGameNotes(session, gameId, notes),
+    'autosave',
+  );
+  const storeNotes = useLatestCallback((notes: string) => {
+    patchRecord((record) => ({ ...record, game: { ...record.game, notes: notes.trim() } }));
+    write(notes);
+  });
+  const [scheduleStore] = useState(() => debounce(storeNotes, NOTES_DEBOUNCE_MS));
+  useLeaveListener(scheduleStore.flush);
+  return scheduleStore;
 }
 
 export function useSaveGameReview(gameId: string): Write<GameReview> {

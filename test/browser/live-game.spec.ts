@@ -146,6 +146,16 @@ test('ratings and notes appear on the game', async ({ page }) => {
   await expectTexts(page, { 'rating-2': '8', 'game-notes': 'Good clears' });
 });
 
+test('ratings and notes survive a reload before Save', async ({ page }) => {
+  await tapEach(page, 'end-game', 'confirm', 'rating-value-8');
+  await fillFields(page, { 'ratings-notes': 'Good clears' });
+  // The debounced write of the notes has no visible effect to wait for.
+  await page.waitForTimeout(1500);
+  await page.reload();
+  await tapEach(page, 'ratings-save');
+  await expectTexts(page, { 'rating-1': '8', 'game-notes': 'Good clears' });
+});
+
 test('a missed goal can be added after the game', async ({ page }) => {
   await finishGame(page);
   await tapEach(page, 'open-log', 'log-add', 'log-player', 'pick-7', 'log-save', 'back');

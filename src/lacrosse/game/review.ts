@@ -1,3 +1,6 @@
+import { MAX_NOTES_LENGTH } from '@/constants/limits';
+import { countCodePoints } from '@/lib/text';
+
 import type { Player } from '../roster';
 import { listRecordedPlayerIds } from './on-field';
 import type { Appearance, Game, MatchEvent } from './types';
@@ -14,4 +17,8 @@ export function listAppearedPlayers(
     ...appearances.map(({ playerId }) => playerId),
   ]);
   return players.filter(({ id }) => appearedIds.has(id));
+}
+
+export function exceedsNotesLimit(notes: string): boolean {
+  return countCodePoints(notes.normalize('NFC').trim()) > MAX_NOTES_LENGTH;
 }

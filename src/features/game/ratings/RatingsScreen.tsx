@@ -12,13 +12,21 @@ import { PlayerRow } from '@/components/PlayerRow';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/sheet';
 import { TextField } from '@/components/TextField';
+import { MAX_NOTES_LENGTH } from '@/constants/limits';
 import { useDraft } from '@/hooks/use-draft';
-import { useAppearances, useSaveGameReview, type GameRecord } from '@/hooks/use-games';
+import {
+  useAppearances,
+  useAutosaveAppearances,
+  useAutosaveGameNotes,
+  useSaveGameReview,
+  type GameRecord,
+} from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useAllPlayers } from '@/hooks/use-players';
 import { getEventTitle } from '@/i18n/labels';
 import {
+  exceedsNotesLimit,
   formatScore,
   listAppearedPlayers,
   listRecordedPlayerIds,
@@ -51,11 +59,15 @@ function RatingsEditor({
   const players = useAllPlayers();
   const isLocked = useIsModeLocked(game);
   const saveReview = useSaveGameReview(game.id);
-  const { draft, updateDraft, isEdited } = useDraft(() => ({
+  const autosaveAppearances = useAutosaveAppearances(game.id);
+  const autosaveNotes = useAutosaveGameNotes(game.id);
+  const { draft, updateDraft } = useDraft(() => ({
     appearances: stored,
     notes: game.notes,
   }));
-  const { discardPrompt, leaveScreen } = useDiscardGuard(isEdited);
+  // Notes over the limit are the only input that is not stored as it changes.
+  const hasInvalidNotes = exceedsNotesLimit(draft.notes);
+  const { discardPrompt, leaveScreen } = useDiscardGuard(hasInvalidNotes);
   const recordedIds = listRecordedPlayerIds(game, log);
   const findAppearance = (id: string): Appearance | undefined =>
     draft.appearances.find(({ playerId }) => playerId === id);
@@ -68,12 +80,17 @@ function RatingsEditor({
 
   /** An undefined `appearance` removes the player's. */
   function replaceAppearance(id: string, appearance: Appearance | undefined): void {
-    updateDraft({
-      appearances: [
-        ...draft.appearances.filter(({ playerId }) => playerId !== id),
-        ...(appearance ? [appearance] : []),
-      ],
-    });
+    const appearances = [
+      ...draft.appearances.filter(({ playerId }) => playerId !== id),
+      ...(appearance ? [appearance] : []),
+    ];
+    updateDraft({ appearances });
+    autosaveAppearances(appearances);
+  }
+
+  function changeNotes(notes: string): void {
+    updateDraft({ notes });
+    if (!exceedsNotesLimit(notes)) autosaveNotes(notes);
   }
 
   function togglePlayed(playerId: string): void {
@@ -114,7 +131,9 @@ function RatingsEditor({
       <TextField
         label={t('ratings.notes')}
         value={draft.notes}
-        onChangeText={(notes) => updateDraft({ notes })}
+        error={hasInvalidNotes ? t('errors.textTooLong', { limit: MAX_NOTES_LENGTH }) : null}
+        readOnly={isLocked}
+        onChangeText={changeNotes}
         onFocus={() => setSelectedId(undefined)}
         multiline
         testID="ratings-notes"
@@ -141,6 +160,7 @@ function RatingsEditor({
                 player={player}
                 role="checkbox"
                 isChecked={appeared.includes(player)}
+                disabled={isLocked}
                 onPress={() => togglePlayed(player.id)}
                 testID={`played-${player.number}`}
               />
