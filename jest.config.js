@@ -47,7 +47,7 @@ module.exports = {
   projects: [
     createNodeProject('America/New_York', ['<rootDir>/src/**/*.test.ts']),
     createNodeProject('Asia/Seoul', [
-      '<rootDir>/src/**/{dates,events,games,stats,clock,calendar-file}.test.ts',
+      '<rootDir>/src/**/{dates,events,games,stats,clock,calendar-file,text}.test.ts',
     ]),
     createPhoneProject('ios'),
     createPhoneProject('android'),

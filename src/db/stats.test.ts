@@ -1,9 +1,10 @@
-import { sumBy } from 'es-toolkit/math';
+import { range, sumBy } from 'es-toolkit/math';
 
 import { createFullAttendance } from '@/lacrosse/game';
 import { createEventDetails } from '@/lacrosse/schedule';
 import { calculateSeasonDebt, summarizeRecord, sumPlayingTime } from '@/lacrosse/season';
 import { MINUTE_MS } from '@/lib/dates';
+import { formatAverage } from '@/lib/text';
 import { buildEvent } from '@test/support/builders';
 import {
   addGame,
@@ -60,6 +61,17 @@ test('a player appears in a game by starting or by having an event', async () =>
   );
   await run(endGame, await run(startUnscheduledGame, 'team', buildContext()), buildContext());
   expect((await run(readSeasonStats, ALL_TIME)).gameCountByPlayer).toMatchObject({ p2: 1, p11: 1 });
+});
+
+test('6 goals in 2 of 4 games average 3.0 a game', async () => {
+  const { run } = await openTestDatabase();
+  for (const gameId of ['a', 'b', 'c', 'd']) await addResult(run, gameId, 0, 0);
+  for (const gameId of ['a', 'b']) {
+    const goals = range(3).map((index) => buildEvent(`${gameId}-${index}`, 'goal', 'p7'));
+    await saveEvents(run, gameId, ...goals);
+  }
+  const { boxScore, gameCountByPlayer } = await run(readSeasonStats, ALL_TIME);
+  expect(formatAverage(boxScore.byPlayer.p7.goals, gameCountByPlayer.p7)).toBe('3.0');
 });
 
 test('a game without substitutions has no minutes', async () => {

@@ -1,6 +1,6 @@
 import { expectTexts, fillFields, findAll, findFirst, tapEach } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { setUpTeam } from './support/flows';
+import { setUpTeam, startLiveGame } from './support/flows';
 
 for (const timezoneId of ['America/New_York', 'Asia/Seoul']) {
   test.describe(timezoneId, () => {
@@ -45,3 +45,12 @@ for (const timezoneId of ['America/New_York', 'Asia/Seoul']) {
     });
   });
 }
+
+test('deleting a game asks with its result, event count and rating count', async ({ page }) => {
+  await startLiveGame(page);
+  for (const scorer of [7, 8, 11]) await tapEach(page, 'record-goal', `pick-${scorer}`, 'pick-9');
+  await tapEach(page, 'record-groundball', 'pick-2', 'quick-save', 'quick-oppgoal');
+  await tapEach(page, 'end-game', 'confirm', ...Array(10).fill('rating-value-7'), 'rating-skip');
+  await tapEach(page, 'ratings-save', 'event-edit', 'event-delete');
+  await expect(page.getByText('Removes the 3–1 result, 9 events and 10 ratings.')).toBeVisible();
+});
