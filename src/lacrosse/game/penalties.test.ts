@@ -57,19 +57,20 @@ test.each([
   expect(listTimers(buildGame({ mode }), log, buildStamp(1, 0))).toEqual(expected);
 });
 
-test.each([
-  [6.5, 'p4 1:00'],
-  [7.25, 'p4 0:15'],
-])(
-  'a goal stamped at minute 7 has not released a later record by minute %d',
-  (minute, expected) => {
-    const log = buildLog(
-      buildEvent('goal', 'oppgoal', null, buildStamp(1, 7)),
-      buildPenalty('penalty', 'p4', 60, { stamp: buildStamp(1, 6.5) }),
-    );
-    expect(listTimers(buildGame(), log, buildStamp(1, minute))).toEqual([expected]);
-  },
-);
+describe('a penalty recorded after a goal, with an earlier stamp', () => {
+  const log = buildLog(
+    buildEvent('goal', 'oppgoal', null, buildStamp(1, 7)),
+    buildPenalty('penalty', 'p4', 60, { stamp: buildStamp(1, 6.5) }),
+  );
+
+  test('runs if the clock was corrected to before the goal', () => {
+    expect(listTimers(buildGame(), log, buildStamp(1, 6.5))).toEqual(['p4 1:00']);
+  });
+
+  test('is released if it was added as a missed event', () => {
+    expect(listTimers(buildGame(), log, buildStamp(1, 7.25))).toEqual([]);
+  });
+});
 
 test("the opponent's penalties count towards our advantage", () => {
   const log = buildLog(

@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit/math';
 import { MINUTE_MS } from '@/lib/dates';
 
 import type { Variant } from '../formats';
-import { convertToGameMs } from './clock';
+import { compareStamps, convertToGameMs } from './clock';
 import { getEventStamp } from './log';
 import type { Game, MatchEvent, Penalty, Stamp } from './types';
 
@@ -65,18 +65,18 @@ function advancePenalties(penalties: ActivePenalty[], elapsedMs: number): Active
 
 /**
  * A goal releases the conceding side's releasable penalties: all for men, the first for women.
- * It never releases one recorded after it, which a clock correction can give an earlier stamp.
+ * While a clock correction leaves it ahead of the clock, it spares those recorded after it.
  */
 function releasePenalties(
   penalties: ActivePenalty[],
   goal: MatchEvent,
   game: Game,
+  isAheadOfClock: boolean,
 ): ActivePenalty[] {
   const concedingKind = goal.kind === 'goal' ? 'opppenalty' : 'penalty';
-  const releasable = penalties.filter(
-    ({ event }) =>
-      event.kind === concedingKind && event.penalty?.releasable && event.sequence < goal.sequence,
-  );
+  const releasable = penalties
+    .filter(({ event }) => event.kind === concedingKind && event.penalty?.releasable)
+    .filter(({ event }) => !isAheadOfClock || event.sequence < goal.sequence);
   const released = game.mode === 'women' ? releasable.slice(0, 1) : releasable;
   return penalties.filter((penalty) => !released.includes(penalty));
 }
@@ -95,7 +95,7 @@ export function listActivePenalties(game: Game, log: MatchEvent[], now: Stamp): 
     penalties = advancePenalties(penalties, eventMs - cursorMs);
     cursorMs = eventMs;
     if (event.penalty) penalties.push({ event, remainingMs: event.penalty.durationMs });
-    else penalties = releasePenalties(penalties, event, game);
+    else penalties = releasePenalties(penalties, event, game, compareStamps(stamp, now) > 0);
   }
   return Object.values(groupBy(advancePenalties(penalties, nowMs - cursorMs), getOffenderKey)).map(
     (queue) => ({
