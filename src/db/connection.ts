@@ -9,6 +9,11 @@ export interface Database {
   read<Result>(operation: Operation<Result>): Promise<Result>;
   /** Runs `operation` in one transaction, which is rolled back if it throws. */
   write<Result>(operation: Operation<Result>): Promise<Result>;
+  /**
+   * Like `write`, but checks all foreign keys once, before the commit, and runs no ON DELETE
+   * actions. SQLite can then empty and fill a table without a lookup per row.
+   */
+  writeInBulk<Result>(operation: Operation<Result>): Promise<Result>;
 }
 
 /** Created before the first attempt of a write and reused by its retries. */
@@ -44,8 +49,24 @@ export function createDatabase(connection: SqlConnection): Database {
     }
   }
 
+  async function runBulkTransaction<Result>(operation: Operation<Result>): Promise<Result> {
+    // This pragma has no effect inside a transaction.
+    await connection.execute('pragma foreign_keys = off', []);
+    try {
+      return await runTransaction(async () => {
+        const result = await operation(session);
+        const [violation] = await connection.execute('pragma foreign_key_check', []);
+        if (violation) throw new Error(`Foreign key violation in table "${violation[0]}"`);
+        return result;
+      });
+    } finally {
+      await connection.execute('pragma foreign_keys = on', []);
+    }
+  }
+
   return {
     read: enqueueOperation,
     write: (operation) => enqueueOperation(() => runTransaction(operation)),
+    writeInBulk: (operation) => enqueueOperation(() => runBulkTransaction(operation)),
   };
 }

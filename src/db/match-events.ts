@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit/array';
 
 import {
@@ -12,7 +12,7 @@ import {
 
 import type { Session } from './connection';
 import { assertModeUnlocked } from './mode-lock';
-import { upsertRows } from './rows';
+import { convertToJsonValue, upsertRows } from './rows';
 import { games, matchEvents } from './schema';
 
 export interface LogWriteResult {
@@ -21,8 +21,26 @@ export interface LogWriteResult {
   inverse: LogChange;
 }
 
+const JSON_MEMBERS = sql.join(
+  Object.values(getTableColumns(matchEvents)).map(
+    (column) => sql`${column.name}, ${convertToJsonValue(column)}`,
+  ),
+  sql`, `,
+);
+
+/** Reads the rows as one JSON text, which is several times faster to convert than row by row. */
+export async function selectMatchEvents(
+  session: Session,
+  condition: SQL | undefined,
+): Promise<(typeof matchEvents.$inferSelect)[]> {
+  const [[json]] = await session.values<[string]>(
+    sql`select json_group_array(json_object(${JSON_MEMBERS})) from ${matchEvents} where ${condition}`,
+  );
+  return JSON.parse(json);
+}
+
 export async function readLog(session: Session, gameId: string): Promise<MatchEvent[]> {
-  return sortLog(await session.select().from(matchEvents).where(eq(matchEvents.gameId, gameId)));
+  return sortLog(await selectMatchEvents(session, eq(matchEvents.gameId, gameId)));
 }
 
 /** The only write path for match events. `buildChange` receives the stored log. */

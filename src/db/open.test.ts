@@ -49,10 +49,10 @@ test.each([
 });
 
 test('deleting all data keeps only the paid flags and the built-in formations', async () => {
-  const { run } = await openTestDatabase();
+  const { run, runInBulk } = await openTestDatabase();
   await populateTeam(run, 'team');
   await run(updateSettings, { premium: true, adsRemoved: true, language: 'ko' });
-  await run(replaceAllData);
+  await runInBulk(replaceAllData);
   const { tables } = JSON.parse(await run(createBackup, new Date()));
   expect(Object.keys(tables).filter((name) => tables[name].rows.length > 0)).toEqual([
     'settings',

@@ -18,6 +18,7 @@ import {
 import { getTeamTiming } from '@/lacrosse/team';
 
 import type { Session } from './connection';
+import { selectMatchEvents } from './match-events';
 import { attendance, events, games, matchEvents } from './schema';
 import { GAME_HEADING_COLUMNS, matchScope, selectFinalGameIds, type SeasonScope } from './stats';
 
@@ -32,10 +33,10 @@ export async function listPlayingTime(
     .from(games)
     .innerJoin(events, eq(events.id, games.id))
     .where(inArray(games.id, gameIds));
-  const substitutions = await session
-    .select()
-    .from(matchEvents)
-    .where(and(inArray(matchEvents.gameId, gameIds), isNotNull(matchEvents.slotKey)));
+  const substitutions = await selectMatchEvents(
+    session,
+    and(inArray(matchEvents.gameId, gameIds), isNotNull(matchEvents.slotKey)),
+  );
   const entries = await session
     .select()
     .from(attendance)

@@ -1,19 +1,22 @@
 import { sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database, Session } from './connection';
 import { seedDatabase } from './open';
 import * as schema from './schema';
 import { readSettings, updateSettings } from './settings';
 
-/** Empties every table, runs `populate`, and reseeds. Only the two paid flags are preserved. */
+/**
+ * Empties `tables`, runs `populate`, and reseeds. Only the two paid flags are preserved.
+ * Requires `writeInBulk`, in which the order of tables and rows does not matter.
+ */
 export async function replaceAllData(
   session: Session,
   populate?: () => Promise<void>,
+  tables: SQLiteTable[] = Object.values(schema),
 ): Promise<void> {
   const { adsRemoved, premium } = await readSettings(session);
-  // Foreign keys are checked at commit, so the order of tables and rows does not matter.
-  await session.run(sql`pragma defer_foreign_keys = on`);
-  for (const table of Object.values(schema)) await session.delete(table);
+  for (const table of tables) await session.delete(table);
   await populate?.();
   await seedDatabase(session);
   await updateSettings(session, { adsRemoved, premium });

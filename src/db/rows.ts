@@ -1,4 +1,4 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type {
   SQLiteColumn,
   SQLiteInsertValue,
@@ -34,6 +34,11 @@ export async function upsertRows<Table extends SQLiteTable>(
       .values(batch)
       .onConflictDoUpdate({ target, set: set as SQLiteUpdateSetSource<Table> });
   }
+}
+
+/** The value of `column` as an argument of an SQL JSON function. */
+export function convertToJsonValue(column: SQLiteColumn): SQL {
+  return column.dataType === 'json' ? sql`json(${column})` : sql`${column}`;
 }
 
 export function requireRow<Row>(rows: Row[]): Row {

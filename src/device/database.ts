@@ -23,7 +23,10 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
       if (statements.size > STATEMENT_CACHE_SIZE) await evictStatement([...statements.keys()][0]);
       try {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-        return await result.getAllAsync();
+        const rows = await result.getAllAsync();
+        // Some pragmas take effect when they are prepared, so a cached one might do nothing.
+        if (sql.startsWith('pragma')) await evictStatement(sql);
+        return rows;
       } catch (error) {
         await evictStatement(sql);
         throw error;

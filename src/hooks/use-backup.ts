@@ -29,14 +29,19 @@ export function useCreateBackup(onProgress: ProgressListener): (now: Date) => Pr
 }
 
 export function useRestoreBackup(onProgress: ProgressListener): Write<Backup> {
-  return useWrite(ALL_TOPICS, async (session, backup, { now }) =>
-    (await loadBackupModule()).restoreBackup(session, backup, now, onProgress),
+  return useWrite(
+    ALL_TOPICS,
+    async (session, backup, { now }) =>
+      (await loadBackupModule()).restoreBackup(session, backup, now, onProgress),
+    'replace',
   );
 }
 
 export function useUndoRestore(onProgress: ProgressListener): Write {
-  return useWrite(ALL_TOPICS, async (session) =>
-    (await loadBackupModule()).undoRestore(session, onProgress),
+  return useWrite(
+    ALL_TOPICS,
+    async (session) => (await loadBackupModule()).undoRestore(session, onProgress),
+    'replace',
   );
 }
 

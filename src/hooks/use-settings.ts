@@ -23,7 +23,7 @@ export function useUpdateSettings(): Write<Partial<Settings>> {
 export function useDeleteAllData(): () => void {
   const database = useDatabase();
   const { files } = useServices();
-  const deleteRows = useWrite(ALL_TOPICS, (session) => replaceAllData(session));
+  const deleteRows = useWrite(ALL_TOPICS, (session) => replaceAllData(session), 'replace');
 
   function removeResidualData(): void {
     discardFailedWrites();

@@ -25,10 +25,11 @@ export type Write<Input = void, Result = void> = (
 
 /**
  * - `submit`: ignores a double tap. A failed attempt lasts until the next one or until unmount.
+ * - `replace`: a `submit` that replaces all data, through `writeInBulk`.
  * - `autosave`: each call carries the whole state, so it supersedes a failed attempt.
  * - `append`: each call is independent, so every failed attempt is kept for the retry.
  */
-type WritePolicy = 'submit' | 'autosave' | 'append';
+type WritePolicy = 'submit' | 'replace' | 'autosave' | 'append';
 
 export function showViolation({ code, details }: RuleViolationError): void {
   showToast(describeViolation(i18n.t, code, details));
@@ -45,16 +46,18 @@ export function useWrite<Input = void, Result = void>(
   const navigation = useNavigation();
   const isRunningRef = useRef(false);
   const failedWriteRef = useRef<FailedWrite | null>(null);
+  const isSubmit = policy === 'submit' || policy === 'replace';
+  const runTransaction = policy === 'replace' ? database.writeInBulk : database.write;
 
   useEffect(
     () => () => {
-      if (policy === 'submit' && failedWriteRef.current) removeFailedWrite(failedWriteRef.current);
+      if (isSubmit && failedWriteRef.current) removeFailedWrite(failedWriteRef.current);
     },
-    [policy],
+    [isSubmit],
   );
 
   return (input, callbacks) => {
-    if (policy === 'submit' && (isRunningRef.current || !navigation.isFocused())) return;
+    if (isSubmit && (isRunningRef.current || !navigation.isFocused())) return;
     if (policy !== 'append' && failedWriteRef.current) removeFailedWrite(failedWriteRef.current);
     const context: WriteContext = { id: randomUUID(), now: new Date() };
 
@@ -78,9 +81,10 @@ export function useWrite<Input = void, Result = void>(
 
     function attemptWrite(): Promise<void> {
       isRunningRef.current = true;
-      return database
-        .write((session) => operation(session, input, context))
-        .then(handleCommit, (error) => handleError(error, attemptWrite));
+      return runTransaction((session) => operation(session, input, context)).then(
+        handleCommit,
+        (error) => handleError(error, attemptWrite),
+      );
     }
 
     void attemptWrite();

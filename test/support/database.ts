@@ -36,15 +36,17 @@ export function buildContext(now = new Date(2027, 2, 1, 12)) {
 
 /**
  * Opens a database with the men's team `team` and the players of `positions`.
- * `run(operation, ...args)` calls a `db` function in one transaction.
+ * `run(operation, ...args)` calls a `db` function in one transaction; `runInBulk` likewise.
  */
 export async function openTestDatabase(positions = 'GDDDMMMAAAM') {
   const connection = await openTestConnection();
   const database = await openDatabase(connection);
   const run = (operation, ...args) => database.write((session) => operation(session, ...args));
+  const runInBulk = (operation, ...args) =>
+    database.writeInBulk((session) => operation(session, ...args));
   await run(createTeam, { id: 'team', name: 'Herons', ...MENS_FULL_FIELD }, buildContext());
   await run(savePlayers, 'team', buildRoster(positions), buildContext());
-  return { connection, database, run };
+  return { connection, database, run, runInBulk };
 }
 
 export async function fillLineup(run, teamId = 'team') {

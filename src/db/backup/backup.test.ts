@@ -68,7 +68,7 @@ test('backup then restore reproduces every table', () => {
       );
       await source.run(updateSettings, { lastBackupAt: NOW.toISOString() });
       const target = await openTestDatabase();
-      await target.run(restoreBackup, parseBackup(await source.run(createBackup, NOW)), NOW);
+      await target.runInBulk(restoreBackup, parseBackup(await source.run(createBackup, NOW)), NOW);
       expect(await dumpTables(target.connection)).toEqual(await dumpTables(source.connection));
     }),
     { numRuns: 15 },
@@ -78,17 +78,17 @@ test('backup then restore reproduces every table', () => {
 test('a restore keeps the paid flags of this device', async () => {
   const source = await openTestDatabase();
   await source.run(updateSettings, { premium: true });
-  const { run } = await openTestDatabase();
+  const { run, runInBulk } = await openTestDatabase();
   await run(updateSettings, { adsRemoved: true });
-  await run(restoreBackup, parseBackup(await source.run(createBackup, NOW)), NOW);
+  await runInBulk(restoreBackup, parseBackup(await source.run(createBackup, NOW)), NOW);
   expect(await run(readSettings)).toMatchObject({ premium: false, adsRemoved: true });
 });
 
 test('a restore can be undone', async () => {
-  const { connection, run } = await openTestDatabase();
+  const { connection, runInBulk } = await openTestDatabase();
   const expected = await dumpTables(connection);
-  await run(restoreBackup, parseBackup((await openPopulatedDatabase()).text), NOW);
-  await run(undoRestore);
+  await runInBulk(restoreBackup, parseBackup((await openPopulatedDatabase()).text), NOW);
+  await runInBulk(undoRestore);
   expect(await dumpTables(connection)).toEqual(expected);
 });
 
@@ -109,23 +109,23 @@ test.each([
 });
 
 test('a backup that violates a constraint changes nothing', async () => {
-  const { connection, run, text } = await openPopulatedDatabase();
+  const { connection, runInBulk, text } = await openPopulatedDatabase();
   const expected = await dumpTables(connection);
   await expect(
-    run(restoreBackup, parseBackup(text.replace('"Player 1",1,', '"Player 1",2,')), NOW),
+    runInBulk(restoreBackup, parseBackup(text.replace('"Player 1",1,', '"Player 1",2,')), NOW),
   ).rejects.toEqual(matchViolation('damagedBackup'));
   expect(await dumpTables(connection)).toEqual(expected);
 });
 
 test('a mutated backup restores whole or changes nothing', async () => {
-  const { connection, run, text } = await openPopulatedDatabase();
+  const { connection, run, runInBulk, text } = await openPopulatedDatabase();
   const expected = await dumpTables(connection);
   await fc.assert(
     fc.asyncProperty(generateMutations(Buffer.from(text)), async (bytes) => {
       try {
-        await run(restoreBackup, parseBackup(Buffer.from(bytes).toString()), NOW);
+        await runInBulk(restoreBackup, parseBackup(Buffer.from(bytes).toString()), NOW);
         expect((await run(readWorkspace)).active.players).toHaveLength(3);
-        await run(undoRestore);
+        await runInBulk(undoRestore);
       } catch (error) {
         expect(error).toBeInstanceOf(RuleViolationError);
       }

@@ -1,6 +1,7 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Session } from '../connection';
+import { convertToJsonValue } from '../rows';
 import {
   BACKUP_FORMAT,
   BACKUP_TABLES,
@@ -9,15 +10,18 @@ import {
   type ProgressListener,
 } from './format';
 
-/** SQLite serialises the rows, which avoids creating a JavaScript object for each of them. */
-async function serializeTable(session: Session, { table, columns }: BackupTable): Promise<string> {
-  const values = columns.map((column) =>
-    column.dataType === 'json' ? sql`json(${column})` : sql`${column}`,
-  );
-  const [[rowsJson]] = await session.values<[string]>(
-    sql`select json_group_array(json_array(${sql.join(values, sql`, `)})) from ${table}`,
-  );
-  return `{"columns":${JSON.stringify(columns.map(({ name }) => name))},"rows":${rowsJson}}`;
+const BACKUP_FOOTER = '\n}}';
+const ENTRY_SEPARATOR = ',\n';
+
+function formatHeader(now: Date): string {
+  return `{"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"createdAt":"${now.toISOString()}","tables":{\n`;
+}
+
+/** One member of `Backup.tables`. SQLite serialises it, which creates no JavaScript object per row. */
+function buildEntryQuery({ name, table, columns }: BackupTable): SQL {
+  const prefix = `"${name}":{"columns":${JSON.stringify(columns.map((column) => column.name))},"rows":`;
+  const values = sql.join(columns.map(convertToJsonValue), sql`, `);
+  return sql`select concat(${prefix}, json_group_array(json_array(${values})), '}') from ${table}`;
 }
 
 /** Returns the JSON text of a `Backup` of the whole database. */
@@ -28,8 +32,18 @@ export async function createBackup(
 ): Promise<string> {
   const entries: string[] = [];
   for (const table of BACKUP_TABLES) {
-    entries.push(`"${table.name}":${await serializeTable(session, table)}`);
+    const [[entry]] = await session.values<[string]>(buildEntryQuery(table));
+    entries.push(entry);
     onProgress?.(entries.length / BACKUP_TABLES.length);
   }
-  return `{"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"createdAt":"${now.toISOString()}","tables":{\n${entries.join(',\n')}\n}}`;
+  return formatHeader(now) + entries.join(ENTRY_SEPARATOR) + BACKUP_FOOTER;
+}
+
+/** The text of `createBackup` as an SQL expression, to store it without copying it out of SQLite. */
+export function buildBackupExpression(now: Date): SQL {
+  const entries = sql.join(
+    BACKUP_TABLES.map((table) => sql`(${buildEntryQuery(table)})`),
+    sql`, `,
+  );
+  return sql`concat(${formatHeader(now)}, concat_ws(${ENTRY_SEPARATOR}, ${entries}), ${BACKUP_FOOTER})`;
 }

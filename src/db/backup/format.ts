@@ -28,7 +28,6 @@ export type ProgressListener = (fraction: number) => void;
 
 const EXCLUDED_COLUMNS: SQLiteColumn[] = [schema.settings.adsRemoved, schema.settings.premium];
 
-/** Parents come before their children, so that inserting in this order defers few foreign keys. */
 export const BACKUP_TABLES: BackupTable[] = [
   schema.uniforms,
   schema.teams,

@@ -1,5 +1,6 @@
 import { getTableName } from 'drizzle-orm';
 import { getTableConfig, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { uniq } from 'es-toolkit/array';
 import { z } from 'zod';
 
 import { RuleViolationError } from '@/lacrosse/rule-violation';
@@ -24,6 +25,7 @@ const bodySchema = z.object({
   createdAt: z.iso.datetime(),
   tables: z.record(z.string(), z.unknown()),
 });
+const tableSchema = z.object({ columns: z.array(z.string()), rows: z.array(z.unknown()) });
 
 export interface BackupSummary {
   teamNames: string[];
@@ -40,20 +42,23 @@ function parseJson(text: string): unknown {
   }
 }
 
-function hasValidRows(content: unknown, { columns }: BackupTable): boolean {
-  const [first, ...others] = columns.map(getColumnSchema);
-  const columnNames = z
-    .array(z.string())
-    .refine((names) => names.join() === columns.map(({ name }) => name).join());
-  return z
-    .object({ columns: columnNames, rows: z.array(z.tuple([first, ...others])) })
-    .safeParse(content).success;
+function hasValidShape(content: unknown, { columns }: BackupTable): boolean {
+  const { data } = tableSchema.safeParse(content);
+  return (
+    data?.columns.join() === columns.map(({ name }) => name).join() &&
+    data.rows.every((row) => Array.isArray(row) && row.length === columns.length)
+  );
 }
 
 function listColumnValues(backup: Backup, column: SQLiteColumn): unknown[] {
   const { columns, rows } = backup.tables[getTableName(column.table)];
   const index = columns.indexOf(column.name);
   return rows.map((row) => row[index]);
+}
+
+/** Validates each distinct value once: most columns of a large table have few. */
+function hasValidValues(backup: Backup, column: SQLiteColumn): boolean {
+  return z.array(getColumnSchema(column)).safeParse(uniq(listColumnValues(backup, column))).success;
 }
 
 function hasValidReferences(backup: Backup, { table }: BackupTable): boolean {
@@ -78,7 +83,10 @@ export function parseBackup(text: string): Backup {
   const backup = json as Backup;
   const isValid =
     bodySchema.safeParse(json).success &&
-    BACKUP_TABLES.every((table) => hasValidRows(backup.tables[table.name], table)) &&
+    BACKUP_TABLES.every((table) => hasValidShape(backup.tables[table.name], table)) &&
+    BACKUP_TABLES.flatMap(({ columns }) => columns).every((column) =>
+      hasValidValues(backup, column),
+    ) &&
     BACKUP_TABLES.every((table) => hasValidReferences(backup, table)) &&
     hasSeasonForEveryTeam(backup);
   if (!isValid) throw new RuleViolationError('damagedBackup');

@@ -8,7 +8,7 @@ import { replaceAllData } from '../reset';
 import { requireRow } from '../rows';
 import { restorePoints } from '../schema';
 import { updateSettings } from '../settings';
-import { createBackup } from './create';
+import { buildBackupExpression } from './create';
 import {
   BACKUP_TABLES,
   ROWS_PER_BATCH,
@@ -48,12 +48,16 @@ async function loadBackup(
   const batches = BACKUP_TABLES.flatMap((table) =>
     chunk(backup.tables[table.name].rows, ROWS_PER_BATCH).map((rows) => ({ table, rows })),
   );
-  await replaceAllData(session, async () => {
-    for (const [index, { table, rows }] of batches.entries()) {
-      await insertRows(session, table, rows);
-      onProgress?.((index + 1) / batches.length);
-    }
-  });
+  await replaceAllData(
+    session,
+    async () => {
+      for (const [index, { table, rows }] of batches.entries()) {
+        await insertRows(session, table, rows);
+        onProgress?.((index + 1) / batches.length);
+      }
+    },
+    BACKUP_TABLES.map(({ table }) => table),
+  );
 }
 
 /** Replaces all data with `backup`, and keeps the replaced data as the restore point. */
@@ -63,13 +67,16 @@ export async function restoreBackup(
   now: Date,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const replaced = await createBackup(session, now);
+  await session.delete(restorePoints);
+  await session
+    .insert(restorePoints)
+    .values({ createdAt: now.toISOString(), backup: buildBackupExpression(now) });
   await loadBackup(session, backup, onProgress);
   await updateSettings(session, { lastBackupAt: backup.createdAt });
-  await session.insert(restorePoints).values({ createdAt: now.toISOString(), backup: replaced });
 }
 
 export async function undoRestore(session: Session, onProgress?: ProgressListener): Promise<void> {
   const { backup } = requireRow(await session.select().from(restorePoints));
   await loadBackup(session, parseBackup(backup), onProgress);
+  await session.delete(restorePoints);
 }
