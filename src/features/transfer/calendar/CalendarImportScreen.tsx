@@ -53,6 +53,6 @@ export function CalendarImportScreen(): ReactElement {
 }
 
 async function parseCalendarBytes(bytes: Uint8Array): Promise<CalendarFile> {
-  const { readCalendarText, decodeText } = await loadFormats();
-  return readCalendarText(decodeText(bytes), new Date());
+  const { readCalendarFile } = await loadFormats();
+  return readCalendarFile(bytes, new Date());
 }

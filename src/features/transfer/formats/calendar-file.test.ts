@@ -8,7 +8,7 @@ import { matchViolation } from '@test/support/builders';
 import { generateMutations } from '@test/support/mutations';
 
 import { writeCalendar } from './calendar-export';
-import { readCalendarText } from './calendar-file';
+import { readCalendarFile } from './calendar-file';
 
 const NOW = new Date('2027-01-01T12:00:00Z');
 const NEW_YORK_START = 'DTSTART;TZID=America/New_York:20270302T173000';
@@ -22,10 +22,11 @@ function buildCalendar(...events) {
   ].join('\r\n');
 }
 
-const previewCalendar = (text, stored = []) =>
-  buildCalendarPreview(readCalendarText(text, NOW), 'Bay Herons', stored, NOW);
+const readCalendar = (content) => readCalendarFile(Uint8Array.from(Buffer.from(content)), NOW);
+const previewCalendar = (content, stored = []) =>
+  buildCalendarPreview(readCalendar(content), 'Bay Herons', stored, NOW);
 const listStarts = (...events) =>
-  readCalendarText(buildCalendar(...events), NOW).occurrences.map(({ startAt }) => startAt);
+  readCalendar(buildCalendar(...events)).occurrences.map(({ startAt }) => startAt);
 
 test.each([
   [
@@ -54,6 +55,50 @@ test('a repeat honours its exceptions and overrides across a daylight saving tra
     '2027-03-16T21:30:00.000Z',
     '2027-03-24T20:00:00.000Z',
   ]);
+});
+
+test.each([
+  [
+    'after one that matches nothing',
+    'EXDATE;TZID=America/New_York:20270304T173000,20270309T173000',
+  ],
+  ['in UTC', 'EXDATE:20270309T223000Z'],
+  ['without a zone', 'EXDATE:20270309T173000'],
+  ['without a time', 'EXDATE;VALUE=DATE:20270309'],
+])('applies an EXDATE %s', (_description, exclusion) => {
+  expect(listStarts([NEW_YORK_START, 'RRULE:FREQ=WEEKLY;COUNT=3', exclusion])).toEqual([
+    '2027-03-02T22:30:00.000Z',
+    '2027-03-16T21:30:00.000Z',
+  ]);
+});
+
+test('an RDATE adds an occurrence in its own zone', () => {
+  expect(listStarts([NEW_YORK_START, 'RDATE;TZID=Asia/Seoul:20270310T090000'])).toEqual([
+    '2027-03-02T22:30:00.000Z',
+    '2027-03-10T00:00:00.000Z',
+  ]);
+});
+
+test.each([
+  ['America/New_York', '20270316', '2027-03-17T00:00:00.000Z'],
+  ['America/New_York', '20270316T200000', '2027-03-17T00:00:00.000Z'],
+  ['America/New_York', '20270316T200000Z', '2027-03-10T01:00:00.000Z'],
+  ['Asia/Seoul', '20270316', '2027-03-16T11:00:00.000Z'],
+  ['Asia/Seoul', '20270316T195959', '2027-03-09T11:00:00.000Z'],
+])('a repeat in %s with UNTIL=%s ends at %s', (zone, until, expected) => {
+  const lines = [`DTSTART;TZID=${zone}:20270302T200000`, `RRULE:FREQ=WEEKLY;UNTIL=${until}`];
+  expect(listStarts(lines).at(-1)).toBe(expected);
+});
+
+test.each(['\r\n ', '\n\t'])('unfolds %j inside a UTF-8 character', (fold) => {
+  const bytes = Buffer.from(buildCalendar([NEW_YORK_START, 'SUMMARY:정기 훈련']));
+  const index = bytes.indexOf('훈') + 1;
+  const folded = Buffer.concat([
+    bytes.subarray(0, index),
+    Buffer.from(fold),
+    bytes.subarray(index),
+  ]);
+  expect(readCalendar(folded).occurrences).toMatchObject([{ summary: '정기 훈련' }]);
 });
 
 test('an endless repeat is cut a year ahead', () => {
@@ -156,7 +201,7 @@ test('mutated input gives a named error, or events with valid starts', () => {
   fc.assert(
     fc.property(generateMutations(Buffer.from(text)), (bytes) => {
       try {
-        for (const { event } of previewCalendar(Buffer.from(bytes).toString()).rows)
+        for (const { event } of previewCalendar(bytes).rows)
           expect(event.startAt).toMatch(/^\d{4}-\d\d-\d\d/);
       } catch (error) {
         expect(error).toBeInstanceOf(RuleViolationError);

@@ -3,22 +3,20 @@ import { isValid } from 'date-fns/isValid';
 import { groupBy, partition, sortBy, uniqBy } from 'es-toolkit/array';
 import ICAL from 'ical.js';
 
-import { MAX_CALENDAR_OCCURRENCES } from '@/constants/limits';
 import type { CalendarFile, CalendarOccurrence } from '@/lacrosse/calendar-import';
 import { convertToViolation, RuleViolationError } from '@/lacrosse/rule-violation';
 import { sortByStart } from '@/lacrosse/schedule';
 import { formatDayKey, parseStartAt } from '@/lib/dates';
 
+import { assertOccurrenceCount, expandStarts } from './calendar-repeats';
 import {
   convertToStartAt,
   findTimeZone,
   formatLocalDate,
   registerTimeZones,
 } from './calendar-times';
-
-/** ical.js searches without end for a daily or weekly rule that these parts make impossible. */
-const MONTHLY_OR_YEARLY_PARTS = ['BYMONTHDAY', 'BYYEARDAY', 'BYWEEKNO'];
-const MAX_INTERVAL = 400;
+import { decodeText } from './decode-text';
+import { unfoldLines } from './unfold-lines';
 
 function parseCalendars(text: string): ICAL.Component[] {
   const start = text.search(/BEGIN:VCALENDAR/i);
@@ -35,48 +33,8 @@ function parseCalendars(text: string): ICAL.Component[] {
   );
 }
 
-function assertOccurrenceCount(count: number): void {
-  if (count > MAX_CALENDAR_OCCURRENCES)
-    throw new RuleViolationError('tooManyOccurrences', { limit: MAX_CALENDAR_OCCURRENCES });
-}
-
 function readText(component: ICAL.Component, name: string): string {
   return String(component.getFirstPropertyValue(name) ?? '').trim();
-}
-
-function listRules(event: ICAL.Event): ICAL.Recur[] {
-  return event.component
-    .getAllProperties('rrule')
-    .map((property) => property.getFirstValue() as ICAL.Recur);
-}
-
-function isSupportedRule({ freq, interval, parts }: ICAL.Recur): boolean {
-  if (interval > MAX_INTERVAL) return false;
-  if (freq === 'MONTHLY' || freq === 'YEARLY') return true;
-  const hasInvalidPart =
-    MONTHLY_OR_YEARLY_PARTS.some((part) => part in parts) || /\d/.test(String(parts.BYDAY ?? ''));
-  const canMissItsWeekday = freq === 'DAILY' && 'BYDAY' in parts && interval % 7 === 0;
-  return (freq === 'DAILY' || freq === 'WEEKLY') && !hasInvalidPart && !canMissItsWeekday;
-}
-
-/** Lists the start times of `event`. A rule without an end is cut at `horizon`. */
-function expandStarts(event: ICAL.Event, horizon: Date, precedingCount: number): ICAL.Time[] {
-  if (!event.isRecurring()) return [event.startDate];
-  const rules = listRules(event);
-  if (!rules.every(isSupportedRule))
-    throw new RuleViolationError('unsupportedRepeat', { value: event.summary ?? '' });
-  const lastDay = rules.every((rule) => rule.isFinite()) ? null : formatDayKey(horizon);
-  // With only RDATE, the iterator omits DTSTART.
-  const starts = rules.length === 0 ? [event.startDate] : [];
-  const iterator = event.iterator();
-  for (
-    let start = iterator.next();
-    start && (!lastDay || formatLocalDate(start) <= lastDay);
-    start = iterator.next()
-  ) {
-    assertOccurrenceCount(precedingCount + starts.push(start));
-  }
-  return starts;
 }
 
 function createEvent(component: ICAL.Component): ICAL.Event {
@@ -154,7 +112,9 @@ function readOccurrences(
   };
 }
 
-export function readCalendarText(text: string, now: Date): CalendarFile {
+export function readCalendarFile(bytes: Uint8Array, now: Date): CalendarFile {
+  // RFC 5545 folds lines by octets, so a fold can fall inside a multi-byte character.
+  const text = decodeText(unfoldLines(bytes));
   try {
     const calendars = parseCalendars(text);
     const parts = calendars.map((calendar) => readOccurrences(calendar, addYears(now, 1)));
