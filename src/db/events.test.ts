@@ -1,4 +1,5 @@
-import { createEventDetails } from '@/lacrosse/schedule';
+import { buildCalendarPreview } from '@/lacrosse/calendar-import';
+import { buildExportUid, createEventDetails } from '@/lacrosse/schedule';
 import { addGame, buildContext, openTestDatabase } from '@test/support/database';
 
 import {
@@ -78,5 +79,69 @@ describe('importing a calendar again', () => {
     await run(enterFinalScore, 'team', id, { ourScore: 3, theirScore: 1 }, buildContext());
     await importEvent(run, { ...imported, type: 'training', cancelled: true });
     expect(await run(listEvents, 'team')).toMatchObject([{ ...imported, game: { ourScore: 3 } }]);
+  });
+});
+
+describe('a sequence of calendar files', () => {
+  const buildOccurrence = (day, overrides) => ({
+    uid: 'club',
+    occurrenceDate: `2027-03-${day}`,
+    startAt: getLocalStart(day, 17),
+    summary: 'Scrimmage vs Foxes',
+    location: '',
+    description: '',
+    category: '',
+    isCancelled: false,
+    ...overrides,
+  });
+  const series = [buildOccurrence(16), buildOccurrence(23)];
+
+  /** Previews and imports a file of `occurrences`, and returns the stored events. */
+  async function importFile(run, occurrences) {
+    const file = { name: '', occurrences, completeUids: occurrences.map(({ uid }) => uid) };
+    const stored = await run(listEvents, 'team');
+    const context = buildContext();
+    const { rows, droppedIds } = buildCalendarPreview(file, 'Herons', stored, context.now);
+    await run(
+      importEvents,
+      'team',
+      { events: rows.map(({ event }) => event), droppedIds },
+      context,
+    );
+    return run(listEvents, 'team');
+  }
+
+  async function importClubFileAndOwnExport(run) {
+    const [{ id }] = await importFile(run, [buildOccurrence(16)]);
+    const exported = { uid: buildExportUid(id), occurrenceDate: '', summary: 'Herons vs Foxes' };
+    return importFile(run, [buildOccurrence(16, exported)]);
+  }
+
+  test('reinstates an occurrence that an earlier file dropped', async () => {
+    const { run } = await openTestDatabase();
+    await importFile(run, series);
+    expect(await importFile(run, [series[0]])).toMatchObject([{}, { cancelled: true }]);
+    expect(await importFile(run, series)).toMatchObject([{}, { cancelled: false }]);
+  });
+
+  test('keeps a dropped occurrence that the coach reinstated', async () => {
+    const { run } = await openTestDatabase();
+    const [, { id, sourceDetails }] = await importFile(run, series);
+    await importFile(run, [series[0]]);
+    await run(updateEvent, id, sourceDetails, 'single');
+    expect(await importFile(run, [series[0]])).toMatchObject([{}, { cancelled: false }]);
+  });
+
+  test("updates an event from the club's file after our own export was imported", async () => {
+    const { run } = await openTestDatabase();
+    await importClubFileAndOwnExport(run);
+    expect(await importFile(run, [buildOccurrence(16, { location: 'Field 2' })])).toMatchObject([
+      { location: 'Field 2' },
+    ]);
+  });
+
+  test('keeps the scrimmage flag, which our own export omits', async () => {
+    const { run } = await openTestDatabase();
+    expect(await importClubFileAndOwnExport(run)).toMatchObject([{ scrimmage: true }]);
   });
 });

@@ -207,6 +207,23 @@ export interface CalendarImport {
   droppedIds: string[];
 }
 
+/** An event matched through our own export stays linked to the calendar that it came from. */
+function applyImportedEvent(stored: ScheduleEntry, imported: ImportedEvent): EventRow {
+  const { sourceUid, sourceOccurrence, sourceDetails } = stored;
+  const hasOtherSource = sourceUid !== null && sourceUid !== imported.sourceUid;
+  return {
+    ...stored,
+    ...imported,
+    ...(hasOtherSource && { sourceUid, sourceOccurrence, sourceDetails }),
+  };
+}
+
+/** Records the cancellation in `sourceDetails` too, so that a later file can reverse it. */
+function cancelDroppedEvent(stored: ScheduleEntry): EventRow {
+  const sourceDetails = stored.sourceDetails && { ...stored.sourceDetails, cancelled: true };
+  return { ...stored, cancelled: true, sourceDetails };
+}
+
 /** Inserts new events and updates known ones by UID. A played game is never changed. */
 export async function importEvents(
   session: Session,
@@ -219,13 +236,10 @@ export async function importEvents(
   const rows = calendar.events.flatMap((imported, index): EventRow[] => {
     const match = findMatch(imported);
     if (!match) return [{ ...imported, id: `${id}-${index}` }];
-    return isPlayed(match) ? [] : [{ ...match, ...imported }];
+    return isPlayed(match) ? [] : [applyImportedEvent(match, imported)];
   });
   const dropped = stored.filter(
     (entry) => calendar.droppedIds.includes(entry.id) && !isPlayed(entry),
   );
-  await writeEvents(session, teamId, [
-    ...rows,
-    ...dropped.map((entry) => ({ ...entry, cancelled: true })),
-  ]);
+  await writeEvents(session, teamId, [...rows, ...dropped.map(cancelDroppedEvent)]);
 }

@@ -74,15 +74,16 @@ function buildRow(occurrence: CalendarOccurrence, ourNames: string[]): CalendarR
 /** Applies only the fields that changed in the file, so that the coach's corrections are kept. */
 function mergeWithStored(row: CalendarRow, stored: ScheduleEntry | undefined): CalendarRow {
   if (!stored) return row;
-  const { sourceDetails } = row.event;
+  const { sourceUid, sourceDetails } = row.event;
+  const previousDetails = stored.sourceUid === sourceUid ? stored.sourceDetails : null;
   const fields = Object.keys(sourceDetails) as (keyof EventDetails)[];
   const unchangedFields = fields.filter(
-    (field) => sourceDetails[field] === stored.sourceDetails?.[field],
+    (field) => sourceDetails[field] === previousDetails?.[field],
   );
   // Our own export has no previous version, and carries no title or scrimmage flag.
   const event = {
     ...row.event,
-    ...pick(stored, stored.sourceDetails ? unchangedFields : ['title', 'scrimmage']),
+    ...pick(stored, previousDetails ? unchangedFields : ['title', 'scrimmage']),
   };
   return {
     ...row,
@@ -113,6 +114,7 @@ export function buildCalendarPreview(
       completeUids.has(event.sourceUid) &&
       !matched.has(event) &&
       !event.cancelled &&
+      !event.sourceDetails?.cancelled &&
       !isPlayed(event) &&
       parseStartAt(event.startAt) > now,
   );
