@@ -1,9 +1,11 @@
-import { countBy, intersection, sortBy, uniq } from 'es-toolkit/array';
+import { countBy, sortBy, uniq } from 'es-toolkit/array';
 
 import { MAX_LINE_LENGTH } from '@/constants/limits';
 import { normalizeText, sliceCodePoints } from '@/lib/text';
 
 import type { EventType } from '../schedule';
+import { isCancelledTitle, removeCancellation, removeCancellationRemarks } from './cancellation';
+import { isOurTeam, listClubWords, measureSimilarity, resemblesOurTeam } from './team-names';
 
 export interface Classification {
   /** Null if the title suggests neither a game nor a training. */
@@ -15,8 +17,8 @@ export interface Classification {
   scrimmage: boolean;
 }
 
-const CANCELLED_PATTERN =
-  /[[(*]*(\b(cancell?ed|postponed|rained out)\b|(우천 ?)?취소됨?)[\])*!]*/gi;
+type Sides = [left: string, right: string];
+
 const EMOJI_PATTERN = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF]|\uFE0F|\u200D/gu;
 const TRAINING_PATTERN =
   /practi[cs]e(?! (game|match))|trainings?\b|camp\b|\b(workouts?|conditioning|skills|drills|tryouts?|wall ?ball|walk-?through)\b|훈련|연습(?! ?(경기|게임|시합))|트레이닝|운동(?!장)/i;
@@ -27,6 +29,12 @@ const OTHER_PATTERN =
 const SCRIMMAGE_PATTERN = /\b(scrimmage|friendly)\b|연습 ?(경기|게임|시합)|친선/i;
 const VERSUS_PATTERN = /(?:^|[\s(:])(?:(?:vs\.?|v\.?|versus|against|대)\s|vs\.)\s*|vs(?=[가-힣])/i;
 const AWAY_PATTERN = /(?:^|\s)(?:at\s|@)\s*/i;
+const DASH_PATTERN = /\s[-–—]\s/;
+/** Activities and venues, which a dash joins to our name just as it does an opponent. */
+const NON_TEAM_PATTERN =
+  /\b(team|parents?|day|night|event|session|clinic|social|trip|ceremony|orientation|yoga|fitness|equipment|gear|uniforms?|fees?|due|deadline|bye|off|away|field|gym|turf|stadium)\b|행사|일정|안내|마감|캠프|워크숍|설명회|시상식|구장|운동장|체육관/i;
+/** "Car wash", unlike a team's name, ends in a lowercase word. */
+const SENTENCE_CASE_PATTERN = /^\p{Lu}.* \p{Ll}+$/u;
 /** A placeholder or a time of day, in place of an opponent. */
 const UNNAMED_PATTERN = /^(tb[adc]|unknown|opponent|home|noon|미정|\d{1,2}(:\d\d)? ?([ap]m)?)$/i;
 /** "Game: Foxes", "Scrimmage with Foxes", "친선전 - 가람" and "가람과 연습경기". */
@@ -38,15 +46,15 @@ function trimPunctuation(text: string): string {
   return normalizeText(text.replace(EDGE_PUNCTUATION_PATTERN, ''));
 }
 
-function cleanTitle(summary: string): string {
-  return trimPunctuation(
-    sliceCodePoints(summary, MAX_LINE_LENGTH)
-      .replace(EMOJI_PATTERN, '')
-      .replace(CANCELLED_PATTERN, ''),
-  );
+function normalizeSummary(summary: string): string {
+  return normalizeText(sliceCodePoints(summary, MAX_LINE_LENGTH).replace(EMOJI_PATTERN, ''));
 }
 
-function splitSides(title: string, separator: RegExp): [left: string, right: string] | null {
+function cleanTitle(summary: string): string {
+  return trimPunctuation(removeCancellation(normalizeSummary(summary)));
+}
+
+function splitSides(title: string, separator: RegExp): Sides | null {
   const match = separator.exec(title);
   if (!match) return null;
   const left = title.slice(0, match.index).replace(/^.*(:|\]|\s[-–—]\s)/, '');
@@ -54,28 +62,38 @@ function splitSides(title: string, separator: RegExp): [left: string, right: str
   return [trimPunctuation(left), trimPunctuation(right)];
 }
 
-function splitWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .split(/[^\p{L}\p{N}]+/u)
-    .filter(Boolean);
+function isOurSideLast([left, right]: Sides, ourNames: string[]): boolean {
+  if (!resemblesOurTeam(right, ourNames)) return false;
+  return resemblesOurTeam(left, ourNames)
+    ? measureSimilarity(right, ourNames) > measureSimilarity(left, ourNames)
+    : left.replace(GAME_PATTERN, '').trim().replace(UNNAMED_PATTERN, '') !== '';
 }
 
-/** The largest fraction of the words of `side` that one of `ourNames` contains. */
-function measureSimilarity(side: string, ourNames: string[]): number {
-  const words = splitWords(side);
-  return Math.max(
-    0,
-    ...ourNames.map((name) => intersection(words, splitWords(name)).length / (words.length || 1)),
-  );
-}
-
-function chooseOpponent([left, right]: [string, string], ourNames: string[]): string {
-  const similarity = measureSimilarity(right, ourNames);
-  const isRightOurs =
-    left !== '' && similarity > 0.5 && similarity > measureSimilarity(left, ourNames);
-  const opponent = isRightOurs ? left : right;
+function chooseOpponent(sides: Sides, ourNames: string[]): string {
+  const [left, right] = sides;
+  const opponent = isOurSideLast(sides, ourNames) ? left : right;
   return UNNAMED_PATTERN.test(opponent) ? '' : opponent;
+}
+
+function canBeTeamName(text: string): boolean {
+  const exclusions = [
+    TRAINING_PATTERN,
+    GAME_PATTERN,
+    OTHER_PATTERN,
+    NON_TEAM_PATTERN,
+    UNNAMED_PATTERN,
+    AWAY_PATTERN,
+    SENTENCE_CASE_PATTERN,
+  ];
+  return listClubWords(text).length > 0 && !exclusions.some((pattern) => pattern.test(text));
+}
+
+/** Reads "Herons - Foxes". Returns '' unless one side is our team and the other can be a team. */
+function findDashOpponent(title: string, ourNames: string[]): string {
+  const sides = splitSides(title, DASH_PATTERN);
+  if (!sides?.some((side) => isOurTeam(side, ourNames))) return '';
+  const opponent = chooseOpponent(sides, ourNames);
+  return canBeTeamName(opponent) && measureSimilarity(opponent, ourNames) < 1 ? opponent : '';
 }
 
 function findNamedOpponent(title: string): string {
@@ -87,6 +105,7 @@ function findNamedOpponent(title: string): string {
 export function findRecurringSide(summaries: string[]): string {
   const fixtures = uniq(summaries)
     .map(cleanTitle)
+    .filter((title) => VERSUS_PATTERN.test(title) || !TRAINING_PATTERN.test(title))
     .map((title) => splitSides(title, VERSUS_PATTERN) ?? splitSides(title, AWAY_PATTERN))
     .filter((sides) => sides !== null);
   const [first, second] = sortBy(Object.entries(countBy(fixtures.flat(), (side) => side)), [
@@ -101,42 +120,49 @@ interface ClassificationHints {
   isRepeating: boolean;
 }
 
+/** Splits off the one of `ourNames` that `fullTitle` starts with. The prefix is '' if none does. */
+function splitTeamPrefix(fullTitle: string, ourNames: string[]): [prefix: string, title: string] {
+  const ourName =
+    ourNames.find((name) => fullTitle.toLowerCase().startsWith(`${name.toLowerCase()} `)) ?? '';
+  return [ourName, trimPunctuation(fullTitle.slice(ourName.length))];
+}
+
 function guessType(
-  title: string,
+  fullTitle: string,
   { ourNames, category, isRepeating }: ClassificationHints,
 ): Pick<Classification, 'type' | 'opponent'> {
-  const versusSides = splitSides(title, VERSUS_PATTERN);
-  const awaySides = splitSides(title, AWAY_PATTERN);
-  const sides = versusSides ?? awaySides;
+  // Our own name may contain a keyword or a separator, so it is not searched for them.
+  const [prefix, title] = splitTeamPrefix(fullTitle, ourNames);
+  const isVersus = VERSUS_PATTERN.test(title);
+  const separator = isVersus ? VERSUS_PATTERN : AWAY_PATTERN;
+  const parts = splitSides(title, separator);
+  const sides: Sides | null = parts && [normalizeText(`${prefix} ${parts[0]}`), parts[1]];
   // Keywords count only before the separator: in "Owls at Camp Hill" the rest is a team's name.
-  const subject = sides ? title.split(versusSides ? VERSUS_PATTERN : AWAY_PATTERN)[0] : title;
-  const isOurSideLast = sides !== null && measureSimilarity(sides[1], ourNames) === 1;
+  const [subject] = title.split(separator);
+  const dashOpponent = isVersus || isRepeating ? '' : findDashOpponent(fullTitle, ourNames);
   const game = {
     type: 'game',
-    opponent: sides ? chooseOpponent(sides, ourNames) : findNamedOpponent(title),
+    opponent: dashOpponent || (sides ? chooseOpponent(sides, ourNames) : findNamedOpponent(title)),
   } as const;
 
   if (TRAINING_PATTERN.test(category)) return { type: 'training', opponent: '' };
-  if (GAME_PATTERN.test(category) || (versusSides && isOurSideLast)) return game;
-  if (OTHER_PATTERN.test(subject) && !versusSides) return { type: null, opponent: '' };
-  if (TRAINING_PATTERN.test(subject)) return { type: 'training', opponent: '' };
-  if (versusSides || GAME_PATTERN.test(title)) return game;
-  if (awaySides?.some((side) => side === '' || measureSimilarity(side, ourNames) > 0.5))
+  if (GAME_PATTERN.test(category) || (isVersus && sides && isOurTeam(sides[1], ourNames)))
     return game;
+  if (OTHER_PATTERN.test(subject) && !isVersus) return { type: null, opponent: '' };
+  if (TRAINING_PATTERN.test(subject)) return { type: 'training', opponent: '' };
+  if (isVersus || dashOpponent || GAME_PATTERN.test(title)) return game;
+  if (sides?.some((side) => side === '' || isOurTeam(side, ourNames))) return game;
   return { type: isRepeating ? 'training' : null, opponent: '' };
 }
 
 /** Guesses what a calendar entry is from its English or Korean title. */
 export function classifyTitle(summary: string, hints: ClassificationHints): Classification {
   const fullTitle = cleanTitle(summary);
-  const ourName =
-    hints.ourNames.find((name) => fullTitle.toLowerCase().startsWith(`${name.toLowerCase()} `)) ??
-    '';
-  const title = trimPunctuation(fullTitle.slice(ourName.length));
+  const [, title] = splitTeamPrefix(fullTitle, hints.ourNames);
   return {
-    ...guessType(title, hints),
+    ...guessType(trimPunctuation(removeCancellationRemarks(fullTitle)), hints),
     title,
-    cancelled: summary.search(CANCELLED_PATTERN) !== -1,
+    cancelled: isCancelledTitle(normalizeSummary(summary)),
     scrimmage: SCRIMMAGE_PATTERN.test(fullTitle),
   };
 }
