@@ -6,7 +6,7 @@ import ICAL from 'ical.js';
 import type { CalendarFile, CalendarOccurrence } from '@/lacrosse/calendar-import';
 import { convertToViolation, RuleViolationError } from '@/lacrosse/rule-violation';
 import { sortByStart } from '@/lacrosse/schedule';
-import { formatDayKey, parseStartAt } from '@/lib/dates';
+import { parseStartAt } from '@/lib/dates';
 
 import { assertOccurrenceCount, expandStarts } from './calendar-repeats';
 import {
