@@ -1,3 +1,11 @@
-export * from './columns';
+export { createRosterTable } from './columns';
+export {
+  findHeader,
+  hasNameColumn,
+  HEADER_SEARCH_ROWS,
+  SELECTABLE_FIELDS,
+  type ColumnMapping,
+} from './headers';
 export * from './preview';
-export * from './name-text';
+export type { RosterTable } from './sections';
+export { splitTypedLines } from './typed-list';

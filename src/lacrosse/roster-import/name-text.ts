@@ -3,7 +3,8 @@ import { partition } from 'es-toolkit/array';
 import { normalizeText } from '@/lib/text';
 
 import type { Role } from '../formats';
-import { isPositionText, isStaffText, parseNumberCell, parsePositions } from './vocabulary';
+import { removePersonalDetails, replacePersonalDetails } from './personal-details';
+import { isPositionText, parseNumberCell, parsePositions } from './vocabulary';
 
 export interface ParsedName {
   name: string;
@@ -11,17 +12,15 @@ export interface ParsedName {
   positions: Role[];
 }
 
-/** Email addresses, URLs, and digit groups long enough to be phone numbers or dates. */
-const CONTACT_PATTERN =
-  /[^\s,;]+@[^\s,;]+|https?:\S+|[+(]?\b\d{3}[\d\s()./-]{3,}\d|\b\d{1,4}[./-]\d{1,4}[./-]\d{1,4}\b/g;
-const SEPARATOR_PATTERN = /[,;|:\t()[\]]|\s[-–—/]\s/;
+const SEPARATOR_PATTERN = /[,;|:\t()（）[\]]|\s[-–—/]\s/;
 const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv)\.?$/i;
 const CAPTAIN_PATTERN = /\((c|capt\.?|(co-)?captain|부?주장)\)|[©*]/gi;
 const LEADING_NUMBER_PATTERN = /^(?:#|no\.?)?\s*(\d{1,3})(?:번|[.)-]|\s|(?=[가-힣]))\s*/i;
 const TRAILING_NUMBER_PATTERN = /(?:\s*#\s*|\s+)(\d{1,3})번?(?=[\s,;(]|$)/;
 const GRADE_PATTERN =
   /\d+ ?(학번|학년|년생|기|세)(?![가-힣])|\b\d+(st|nd|rd|th)( grade)?\b|\bgrade \d+/gi;
-const FULL_NAME_PATTERN = /\p{Lu}\S* \p{Lu}|[가-힣]{3}/u;
+/** One word, or one after particles, as in "Lee" and "De La Cruz". */
+const FAMILY_NAME_PATTERN = /^((van|von|de[lnr]?|d[aiu]|dos|l[ae]|st\.?) )*\S+$/i;
 const HANGUL_PATTERN = /^[가-힣]+$/;
 
 /** Korean names are written family name first, without a space. */
@@ -30,17 +29,16 @@ export function joinNameParts(firstName: string, lastName: string): string {
   return isKorean ? lastName + firstName : normalizeText(`${firstName} ${lastName}`);
 }
 
-/** Removes captain marks and contact details, and reorders "Last, First". */
+/** Removes captain marks, contact details and birth dates, and reorders "Last, First". */
 export function cleanName(text: string): string {
-  const parts = text
+  const parts = removePersonalDetails(text)
     .replace(CAPTAIN_PATTERN, '')
-    .replace(CONTACT_PATTERN, '')
     .split(',')
     .map(normalizeText)
     .filter(Boolean);
-  const [suffixes, names] = partition(parts, (part) => SUFFIX_PATTERN.test(part));
+  const [suffixes, names] = partition(parts, isNameSuffix);
   const name = names.length === 2 ? joinNameParts(names[1], names[0]) : (names[0] ?? '');
-  return [name, ...suffixes].join(' ');
+  return [name, ...suffixes].join(' ').trim();
 }
 
 /** Splits "Sam Lee attack". A single letter after a one-word name is an initial, as in "Sam D". */
@@ -58,15 +56,25 @@ function splitTrailingPosition(text: string): [name: string, position: string] {
     : [words.slice(0, index).join(' '), words.slice(index).join(' ')];
 }
 
+/** Removes a bullet, grades and captain marks. Each personal detail leaves a separator. */
+function removeNotes(line: string): string {
+  return replacePersonalDetails(line, ';')
+    .replace(GRADE_PATTERN, '')
+    .replace(CAPTAIN_PATTERN, '')
+    .replace(/^\s*[-•·]\s+/, '');
+}
+
+export function canBeFamilyName(text: string): boolean {
+  return FAMILY_NAME_PATTERN.test(text);
+}
+
+export function isNameSuffix(text: string): boolean {
+  return SUFFIX_PATTERN.test(text);
+}
+
 /** Reads a typed line such as "#7 Sam Lee, attack", "Lee, Sam (12)" or "7번 김민준 골리". */
 export function parseTypedLine(line: string): ParsedName {
-  const text = normalizeText(
-    line
-      .replace(CONTACT_PATTERN, ',')
-      .replace(GRADE_PATTERN, '')
-      .replace(CAPTAIN_PATTERN, '')
-      .replace(/^\s*[-•·]\s+/, ''),
-  );
+  const text = normalizeText(removeNotes(line));
   // If a line has a second number, a leading "1." is only its ordinal in a numbered list.
   const entry = text.replace(/^\d+[.)]\s*(?=.*\b\d{1,2}\b)/, '');
   const numberMatch = LEADING_NUMBER_PATTERN.exec(entry) ?? TRAILING_NUMBER_PATTERN.exec(entry);
@@ -80,12 +88,10 @@ export function parseTypedLine(line: string): ParsedName {
     (segment) => !/\d/.test(segment) && !isPositionText(segment),
   );
   const isLastNameFirst =
-    !first.includes(' ') && others.length > 0 && remainder.includes(`${first},`);
+    canBeFamilyName(first) && others.length > 0 && remainder.includes(`${first},`);
   const nameParts = [
     first,
-    ...others.filter(
-      (part, index) => SUFFIX_PATTERN.test(part) || (isLastNameFirst && index === 0),
-    ),
+    ...others.filter((part, index) => isNameSuffix(part) || (isLastNameFirst && index === 0)),
   ];
   const [name, trailingPosition] = splitTrailingPosition(nameParts.join(', '));
   const numbers = [numberMatch?.[1] ?? '', ...segments].flatMap(
@@ -96,19 +102,4 @@ export function parseTypedLine(line: string): ParsedName {
     number: numbers[0] ?? null,
     positions: parsePositions([trailingPosition, ...segments.filter(isPositionText)].join('/')),
   };
-}
-
-/** Splits a line that lists several people, such as "Attack: Sam, Kit", into one line for each. */
-export function splitTypedLine(line: string): string[] {
-  const [, label = '', labelledText = ''] = /^([^:]{1,30}):(.+)$/.exec(line) ?? [];
-  const hasLabel = labelledText.trim() !== '' && (isPositionText(label) || isStaffText(label));
-  const entries = (hasLabel ? labelledText : line)
-    .split(/[,、]/)
-    .map(normalizeText)
-    .filter(Boolean);
-  if (hasLabel) return entries.map((entry) => `${entry}; ${label}`);
-  const isNameList = entries.every(
-    (entry) => FULL_NAME_PATTERN.test(entry) && !isPositionText(entry) && !isStaffText(entry),
-  );
-  return isNameList ? entries : [line];
 }

@@ -9,8 +9,8 @@ import {
   type Player,
   type PlayerDraft,
 } from '../roster';
-import type { RosterTable } from './columns';
 import { readRosterRows, type SourceRow } from './read-rows';
+import type { RosterTable } from './sections';
 
 export type RowNote =
   | 'staff'

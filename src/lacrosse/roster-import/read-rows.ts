@@ -4,14 +4,18 @@ import { unescapeFormula } from '@/lib/formula-escape';
 import { parseInteger } from '@/lib/text';
 
 import { ATTRIBUTES, MAX_ATTRIBUTE, MIN_ATTRIBUTE, type Attributes } from '../roster';
-import { hasVerbatimNames, SELECTABLE_FIELDS, type RosterField, type RosterTable } from './columns';
+import { hasVerbatimNames } from './columns';
+import { SELECTABLE_FIELDS, type RosterField } from './headers';
 import { cleanName, joinNameParts, parseTypedLine, type ParsedName } from './name-text';
+import type { RosterTable } from './sections';
 import {
-  isPositionText,
+  isGuardianText,
   isStaffText,
   isSummaryText,
+  isTitleText,
   parseNumberCell,
   parsePositions,
+  readSectionHeading,
 } from './vocabulary';
 
 export interface SourceRow extends ParsedName {
@@ -20,10 +24,10 @@ export interface SourceRow extends ParsedName {
   exclusion: 'staff' | 'notPlayer' | null;
 }
 
-const TITLE_PATTERN =
-  /\b(roster|team|lacrosse|lax|season|varsity|squad|players|exported|updated)\b|명단|로스터|라크로스|:$/i;
-const SECTION_PATTERN =
-  /^(players|coaches|(coaching )?staff|managers|선수|코치진?|(코칭 ?)?스태프):?$/i;
+/** A role typed after a name, as in "Pat Lee (parent)" and "김철수 학부모". */
+const GUARDIAN_SUFFIX_PATTERN =
+  /(([(,;/]| -) ?(parent|guardian|mother|father|mom|dad)s?|[( ](학부모|보호자))\)?$/i;
+const PLAYERS_HEADING_PATTERN = /^(players|선수):?$/i;
 const AFFIRMATIVE_PATTERN = /^(y|yes|true|1|x|예)$/i;
 
 function readName(table: RosterTable, readCell: (field: RosterField) => string): ParsedName {
@@ -63,34 +67,46 @@ function readRow(table: RosterTable, cells: string[]): SourceRow {
     positions.length === 0 &&
     cells.filter(Boolean).length === 1 &&
     number === null &&
-    TITLE_PATTERN.test(cells.join(''));
+    isTitleText(cells.join(''));
   const isSummary =
     identityCells.some(isSummaryText) || isTitle || (parsed.name === '' && number === null);
-  const exclusion = isStaff ? 'staff' : isSummary ? 'notPlayer' : null;
+  const isGuardian =
+    [readCell('role'), readCell('position')].some(isGuardianText) ||
+    identityCells.some((cell) => GUARDIAN_SUFFIX_PATTERN.test(cell));
+  const exclusion = isStaff ? 'staff' : isSummary || isGuardian ? 'notPlayer' : null;
   // A row without a name is identified in the preview by its first cell.
   const name = parsed.name || (exclusion ? cleanName(cells.find(Boolean) ?? '') : '');
   return { name, number, positions, attributes, exclusion };
 }
 
-function isSectionHeading(text: string): boolean {
-  return text.length > 1 && (isPositionText(text) || SECTION_PATTERN.test(text));
+function getHeadingExclusion(heading: string): SourceRow['exclusion'] {
+  if (isStaffText(heading)) return 'staff';
+  return isGuardianText(heading) ? 'notPlayer' : null;
+}
+
+function excludeIfTitle(row: SourceRow): SourceRow {
+  const isTitle = row.number === null && row.positions.length === 0;
+  return isTitle ? { ...row, exclusion: row.exclusion ?? 'notPlayer' } : row;
 }
 
 /** A heading such as "Defense" or "Coaches" applies to the rows beneath it. */
 export function readRosterRows(table: RosterTable): SourceRow[] {
-  const rows: SourceRow[] = [];
+  let rows: SourceRow[] = [];
   let heading = '';
   for (const cells of table.rows) {
-    const filledCells = cells.filter(Boolean);
-    if (filledCells.length === 1 && isSectionHeading(filledCells[0])) {
-      [heading] = filledCells;
+    const nextHeading = readSectionHeading(cells);
+    if (nextHeading) {
+      // Bare text above an opening "Players" heading is the list's title.
+      if (heading === '' && PLAYERS_HEADING_PATTERN.test(nextHeading))
+        rows = rows.map(excludeIfTitle);
+      heading = nextHeading;
       continue;
     }
     const row = readRow(table, cells);
     rows.push({
       ...row,
       positions: row.positions.length > 0 ? row.positions : parsePositions(heading),
-      exclusion: isStaffText(heading) && row.number === null ? 'staff' : row.exclusion,
+      exclusion: (row.number === null && getHeadingExclusion(heading)) || row.exclusion,
     });
   }
   return rows;

@@ -4,25 +4,33 @@ import { ROLES, type Role } from '../formats';
 import { parseJerseyNumber } from '../roster';
 
 const POSITION_PATTERNS: Record<Role, RegExp> = {
-  A: /^(a|at|att|atk|attack(er|ers|man|men)?|f|fw|fwd|forwards?|offen[sc]e|어택|어태커|공격수?)$/,
-  M: /^(m|mf|mids?|middies?|middy|midfield(ers?)?|lsm|ssdm|sdm|dm|dmid|om|fo|fos|fogo|faceoff|draw|cent(er|re)|미드필[드더]|미드|미디)$/,
-  D: /^(d|df|def|defen[sc]e(m[ae]n)?|defenders?|pole|longpole|디펜스|디펜더|수비수?)$/,
-  G: /^(g|gk|goal(ies?|keepers?|tenders?)?|keeper|골리|골키퍼|키퍼)$/,
+  A: /^(a|at|att|atk|attack(ers?|(wo)?m[ae]n)?|f|fw|fwd|forwards?|offen[sc]e|어택|어태커|공격[수진]?)$/,
+  M: /^(m|mf|mids?|middies?|middys?|midfield(ers?|m[ae]n)?|lsms?|ssdms?|sdm|dm|dmids?|om|fo|fos|fogos?|faceoff|draw|cent(er|re)s?|미드필[드더]|미드|미디)$/,
+  D: /^(d|df|def|defen[sc]e((wo)?m[ae]n)?|defenders?|poles?|디펜스|디펜더|수비[수진]?)$/,
+  G: /^(g|gk|goal(ies?|keepers?|tenders?)?|keepers?|골리|골키퍼|키퍼)$/,
 };
 
-/** Multi-word positions, mapped to one word that POSITION_PATTERNS knows. */
+/** Rewrites each multi-word position to one word that POSITION_PATTERNS knows, in this order. */
 const POSITION_PHRASES: [RegExp, string][] = [
-  [/face[ -]?off( specialist)?|draw specialist/g, 'fo'],
+  [/(face[ -]?off|draw)[ -](specialists?|m[ae]n)\b|face[ -]?offs?/g, 'fo'],
+  [/\b(attack|defen[sc]e|d)[ -]m[ae]n\b/g, '$1'],
+  [/\b(mid|goal)[ -](?=field|keeper|tender)/g, '$1'],
   [
-    /((long|short)[ -]?(stick|pole) |defensive |offensive |attacking |\bd[ -])+mid(field(er)?|die)?/g,
-    'm',
+    /\b(((long|short)[ -]?(stick|pole)|defensive|offensive|attacking|two[ -]way|[do])[ -])+(?=mid)/g,
+    '',
   ],
-  [/(close|low) d(efen[sc]e)?|long[ -]?(stick|pole)/g, 'd'],
-  [/goal (keeper|tender)/g, 'g'],
+  [/\b(close|low|long[ -]?(stick|pole))[ -](?=d\b|def)/g, ''],
+  [/\blong[ -]?(stick|pole)s?\b/g, 'd'],
 ];
 
 const STAFF_PATTERN =
   /\b(coach(es)?|manager|trainer|staff|director|coordinator|volunteer|team (mom|dad|parent))\b|감독|코치|매니저|트레이너|스태프/i;
+const GUARDIAN_PATTERN =
+  /\b(parents?|guardians?|mother|father|mom|dad)\b|부모|보호자|어머니|아버지/i;
+const TITLE_PATTERN =
+  /\b(roster|team|lacrosse|lax|season|varsity|squad|players|exported|updated|(spring|summer|fall|autumn|winter) 20\d\d)\b|명단|로스터|라크로스|:$/i;
+const SECTION_PATTERN =
+  /^(players|coaches|(coaching )?staff|managers|parents|(parents ?(\/|&|and) ?)?guardians|선수|코치진?|(코칭 ?)?스태프|학부모|보호자):?$/i;
 const SUMMARY_PATTERN =
   /^((grand |sub|team )?totals?|glossary|averages?|legend)(\s*:.*|\s+players\b.*|\s+\d.*)?$|^(합계|총계|소계|총원|평균)(\s|:|$)|^총\s*\d+\s*명|^\d+ players$/i;
 
@@ -52,6 +60,23 @@ export function isPositionText(text: string): boolean {
 
 export function isStaffText(text: string): boolean {
   return STAFF_PATTERN.test(text);
+}
+
+/** For a role or a heading only, since Parent is also a family name. */
+export function isGuardianText(text: string): boolean {
+  return GUARDIAN_PATTERN.test(text);
+}
+
+export function isTitleText(text: string): boolean {
+  return TITLE_PATTERN.test(text);
+}
+
+/** Returns the text of a row that holds only a heading such as "Defense" or "Coaches", or null. */
+export function readSectionHeading(cells: string[]): string | null {
+  const [text = '', ...others] = cells.filter(Boolean);
+  const isHeading =
+    others.length === 0 && text.length > 1 && (isPositionText(text) || SECTION_PATTERN.test(text));
+  return isHeading ? text : null;
 }
 
 export function isSummaryText(text: string): boolean {

@@ -105,7 +105,11 @@ test.each([
   ['FOGO', 'M'],
   ['Face-off', 'M'],
   ['Defensive Midfield', 'M'],
+  ['Defensive Middies', 'M'],
+  ['Long Stick Middy', 'M'],
   ['Close D', 'D'],
+  ['Close Defenseman', 'D'],
+  ['Long Poles', 'D'],
   ['A/M', 'AM'],
   ['N/A', ''],
 ])('reads the position %s as "%s"', (text, expected) => {

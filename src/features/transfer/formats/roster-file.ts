@@ -1,4 +1,4 @@
-import { maxBy, sortBy } from 'es-toolkit/array';
+import { maxBy, sortBy, uniq } from 'es-toolkit/array';
 import { parse } from 'papaparse';
 
 import { MAX_IMPORT_BYTES } from '@/constants/limits';
@@ -6,7 +6,7 @@ import {
   createRosterTable,
   findHeader,
   HEADER_SEARCH_ROWS,
-  splitTypedLine,
+  splitTypedLines,
   type RosterTable,
 } from '@/lacrosse/roster-import';
 import { RuleViolationError } from '@/lacrosse/rule-violation';
@@ -41,25 +41,43 @@ function splitRows(text: string, delimiter: string): string[][] {
   return data;
 }
 
+/** A one-column CSV file quotes the cells that contain a comma or a quote. */
+function unquoteLine(line: string): string {
+  const match = /^"(.*)"$/.exec(line.trim());
+  return match ? match[1].replaceAll('""', '"') : line;
+}
+
+/** True if every cell is a person, and the layout looks typed: one line, uneven or spaced. */
+function isListOfPeople(rows: string[][], delimiter: string): boolean {
+  const delimitedRows = rows.filter((row) => row.length > 1);
+  const lines = delimitedRows.map((row) => row.join(delimiter));
+  const isUneven = uniq(delimitedRows.map((row) => row.length)).length > 1;
+  const looksTyped = lines.length === 1 || isUneven || lines.some((line) => /[;:] /.test(line));
+  const cellCount = delimitedRows.flat().filter((cell) => cell.trim() !== '').length;
+  return looksTyped && splitTypedLines(lines).length >= cellCount;
+}
+
 /** Prefers the delimiter that yields the best header, since title rows mislead a statistical guess. */
 function chooseDelimiter(lines: string[]): string | null {
   const sample = lines.slice(0, HEADER_SEARCH_ROWS).join('\n');
   const candidates = DELIMITERS.map((delimiter) => {
     const rows = parse<string[]>(sample, { delimiter, newline: '\n' }).data;
+    const header = findHeader(rows);
     return {
       delimiter,
       rows,
-      score: findHeader(rows)?.fieldCount ?? 0,
+      score: header?.fieldCount ?? 0,
+      headerWidth: header ? rows[header.index].length : 0,
       splitCount: rows.filter((row) => row.length > 1).length,
     };
   });
   const [best] = sortBy(candidates, [({ score }) => -score, ({ splitCount }) => -splitCount]);
-  if (best.score > 0) return best.delimiter;
+  if (best.score > 0) return best.headerWidth > 1 ? best.delimiter : null;
   // Without a header, a comma followed by a space is punctuation in a typed list.
   const isTable =
     best.splitCount > best.rows.length / 2 &&
     !(best.delimiter === ',' && /, /.test(sample) && !sample.includes('"'));
-  return isTable ? best.delimiter : null;
+  return isTable && !isListOfPeople(best.rows, best.delimiter) ? best.delimiter : null;
 }
 
 export function readRosterText(rawText: string): RosterTable {
@@ -70,9 +88,7 @@ export function readRosterText(rawText: string): RosterTable {
   const lines = text.split('\n').filter((line) => /[^\s,;|"]/.test(line));
   const delimiter = chooseDelimiter(lines);
   return createRosterTable(
-    delimiter === null
-      ? lines.flatMap(splitTypedLine).map((line) => [line])
-      : splitRows(text, delimiter),
+    delimiter === null ? lines.map((line) => [unquoteLine(line)]) : splitRows(text, delimiter),
   );
 }
 

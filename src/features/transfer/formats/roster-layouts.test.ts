@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildRosterPreview } from '@/lacrosse/roster-import';
+import { matchViolation } from '@test/support/builders';
+
+import { readRosterText } from './roster-file';
+
+function listPlayers(text) {
+  return buildRosterPreview(readRosterText(text), [], randomUUID)
+    .filter(({ isSelected }) => isSelected)
+    .map(({ player }) => player);
+}
+
+const listNames = (text) => listPlayers(text).map(({ name }) => name);
+const describePlayers = (text) =>
+  listPlayers(text).map(({ number, name, position }) => `${number} ${name} ${position}`);
+
+describe('sections', () => {
+  test.each([
+    [
+      'a later, richer header',
+      'Attack\nNumber,Name\n7,Sam Lee\nDefense\nNumber,Name,Position\n9,Kit Moss,LSM',
+    ],
+    ['reordered columns', 'Number,Name,Position\n7,Sam Lee,A\nName,Number\nKit Moss,9'],
+    ['other name columns', 'Number,Name,Position\n7,Sam Lee,A\nNumber,First,Last\n9,Kit,Moss'],
+    ['a player above the only header', '7,Sam Lee,A\nNumber,Name,Position\n9,Kit Moss,M'],
+    [
+      'a player count above the header',
+      'Players,2\nVenue,Bay Park\nName,Number,Pos\nSam Lee,7,A\nKit Moss,9,M',
+    ],
+    ['one-column headers', 'Attack\nName\n7 Sam Lee\nDefensive Middies\nName\n9 Kit Moss'],
+    ['a title above a "Players" heading', 'Bay Herons\nPlayers\n7 Sam Lee A\n9 Kit Moss'],
+  ])('reads exactly the players of a file with %s', (_description, text) => {
+    expect(describePlayers(text)).toEqual(['7 Sam Lee A', '9 Kit Moss M']);
+  });
+
+  test("header words in a player's row start no section", () => {
+    expect(listNames('Name,Role,Paid,Position\nSam Lee,Player,No,Defense')).toEqual(['Sam Lee']);
+  });
+});
+
+describe('pasted lists', () => {
+  test.each([
+    ['Players:\nAttack: Sam Lee, Kit Moss', ['Sam Lee', 'Kit Moss']],
+    ['Players: Sam, Kit', ['Sam', 'Kit']],
+    ['Sam, Kit, Al, Jo, Bea', ['Sam', 'Kit', 'Al', 'Jo', 'Bea']],
+    ['Sam, Kit, Al\nJo, Bea', ['Sam', 'Kit', 'Al', 'Jo', 'Bea']],
+    ['Sam,Kit,Al', ['Sam', 'Kit', 'Al']],
+    ['Sam Lee, Kit and Al Bo', ['Sam Lee', 'Kit', 'Al Bo']],
+    ['Sam Lee; Kit Moss; Al Bo', ['Sam Lee', 'Kit Moss', 'Al Bo']],
+    ['Lee, Sam; Moss, Kit', ['Sam Lee', 'Kit Moss']],
+    ['김민준, 이서준, 허준, 박도윤', ['김민준', '이서준', '허준', '박도윤']],
+    ['김민준 이서준 허준', ['김민준', '이서준', '허준']],
+  ])('splits %j', (text, expected) => {
+    expect(listNames(text)).toEqual(expected);
+  });
+
+  test.each([
+    ['Lee, Sam, Jr.', 'Sam Lee Jr.'],
+    ['Van Dyke, Mary Jo', 'Mary Jo Van Dyke'],
+    ['김, 민준', '김민준'],
+    ['7 Sam Lee, attack, Boston', 'Sam Lee'],
+    ['Sam Lee, new this year', 'Sam Lee'],
+  ])('reads "%s" as one player', (text, expected) => {
+    expect(listNames(text)).toEqual([expected]);
+  });
+
+  test.each(['7, Sam Lee, A, 9, Kit Moss, G', 'Sam Lee, 7, A, Kit Moss, 9, G'])(
+    'keeps each number and position with its player in "%s"',
+    (text) => {
+      expect(describePlayers(text)).toEqual(['7 Sam Lee A', '9 Kit Moss G']);
+    },
+  );
+
+  test('refuses 1,001 players on one line', () => {
+    expect(() => readRosterText('Sam Lee, '.repeat(1001))).toThrow(matchViolation('tooManyRows'));
+  });
+});
+
+describe.each([
+  ['이서준(2012년 3월 3일)', '이서준'],
+  ['이서준 2012. 3. 3.', '이서준'],
+  ['김민준(010-1234-5678)', '김민준'],
+  ['김민준 +82 10-1234-5678', '김민준'],
+  ['김민준(min@example.com)', '김민준'],
+  ['Al Bo (Mar 3, 2012)', 'Al Bo'],
+  ['Al Bo - DOB: 3-Mar-12', 'Al Bo'],
+  ['Al Bo (mom (202) 555-0100)', 'Al Bo'],
+  ['May Lee', 'May Lee'],
+])('the name "%s"', (text, name) => {
+  test(`is stored as "${name}" from a table`, () => {
+    expect(listNames(`Number,Name\n7,"${text}"`)).toEqual([name]);
+  });
+
+  test(`is stored as "${name}" from a typed line`, () => {
+    expect(listPlayers(`7 ${text}`)).toMatchObject([{ name, number: 7 }]);
+  });
+});
+
+describe('registration exports', () => {
+  test.each([
+    'First Name,Last Name,Player First Name,Player Last Name\nPat,Dunn,Sam,Lee',
+    'First Name,Last Name,Child Name\nPat,Dunn,Sam Lee',
+    "Name,Role,Child's First Name,Child's Last Name\nPat Dunn,Parent,Sam,Lee",
+    'Name (Parent),First Name (Player),Last Name (Player)\nPat Dunn,Sam,Lee',
+  ])('reads the child from %j', (text) => {
+    expect(listNames(text)).toEqual(['Sam Lee']);
+  });
+
+  test.each(['Parent', 'Guardian', '학부모'])('a row with the role %s starts unticked', (role) => {
+    expect(listNames(`Name,Role\nSam Parent,Player\nPat Dunn,${role}`)).toEqual(['Sam Parent']);
+  });
+
+  test.each(['Pat Dunn (parent)', 'Parents: Pat, Mo', 'Parents\nPat Dunn'])(
+    'the parents in %j start unticked',
+    (text) => {
+      expect(listNames(`7 Sam Lee\n${text}`)).toEqual(['Sam Lee']);
+    },
+  );
+});
+
+test.each([
+  '순번,이 름,등번호',
+  '순번,성 명,배 번',
+  '성명(영문),성명(한글),등번호',
+  'Jersey (size),Name (as on passport),Number (0-99)',
+])('maps the header "%s"', (header) => {
+  expect(listPlayers(`${header}\n10,김민준,7`)).toMatchObject([{ name: '김민준', number: 7 }]);
+});
