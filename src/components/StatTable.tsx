@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/layout';
+import { useDeferredSlice } from '@/hooks/use-deferred-slice';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -24,6 +25,8 @@ export interface TableRow {
 }
 
 const MAX_CELL_FONT_SCALE = 1.2;
+const FIRST_PAINT_COLUMN_COUNT = 6;
+const FIRST_PAINT_ROW_COUNT = 16;
 
 /** The first column stays in place while the others scroll sideways. */
 export function StatTable({
@@ -34,6 +37,8 @@ export function StatTable({
   rows: TableRow[];
 }): ReactElement {
   const styles = useStyles();
+  const shownColumns = useDeferredSlice(columns, FIRST_PAINT_COLUMN_COUNT);
+  const shownRows = useDeferredSlice(rows, FIRST_PAINT_ROW_COUNT);
   const cellProps = {
     numberOfLines: 1,
     maxFontSizeMultiplier: MAX_CELL_FONT_SCALE,
@@ -42,19 +47,19 @@ export function StatTable({
   return (
     <View style={styles.table}>
       <View style={styles.labels}>
-        {rows.map((row) => (
+        {shownRows.map((row) => (
           <AppText key={row.key} variant="label" {...cellProps}>
             {row.label}
           </AppText>
         ))}
       </View>
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grow}>
-        {columns.map((column, index) => (
+        {shownColumns.map((column, index) => (
           <View key={column.key} style={styles.column}>
             <AppText variant="caption" color="inkMuted" isCentered {...cellProps}>
               {column.header}
             </AppText>
-            {rows.map(({ key, label, values, testID, isEmphasized }) => (
+            {shownRows.map(({ key, label, values, testID, isEmphasized }) => (
               <AppText
                 key={key}
                 variant={isEmphasized || values[index] !== '0' ? 'label' : 'detail'}

@@ -70,12 +70,14 @@ export function useDragGesture({ trail, onLift, onRelease, scrollView }: DragOpt
     });
 }
 
-export function useTapGesture(onTap: (point: Point) => void): TapGesture {
+export function useTapGesture(onTap: (point: Point) => void, isEnabled = true): TapGesture {
   const handleTap = useLatestCallback(onTap);
-  return Gesture.Tap().onEnd(({ x, y }, isCompleted) => {
-    'worklet';
-    if (isCompleted) scheduleOnRN(handleTap, { x, y });
-  });
+  return Gesture.Tap()
+    .enabled(isEnabled)
+    .onEnd(({ x, y }, isCompleted) => {
+      'worklet';
+      if (isCompleted) scheduleOnRN(handleTap, { x, y });
+    });
 }
 
 /** Translates a view to the pointer or, with `isRelative`, by the pointer's displacement. */

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import { clamp, range } from 'es-toolkit/math';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -14,8 +15,16 @@ const PATH_PROPS_BY_STYLE = {
   goal: { fill: FIXED_COLORS.white, stroke: FIXED_COLORS.goal },
 };
 
+/** One path per style, because every SVG element is a native view. */
+function mergeMarkings(markings: Marking[]): Marking[] {
+  return Object.values(groupBy(markings, ({ style }) => style)).map((group) => ({
+    ...group[0],
+    path: group.map(({ path }) => path).join(''),
+  }));
+}
+
 function renderMarkings(markings: Marking[], hasTestIDs = false): ReactElement[] {
-  return markings.map(({ id, path, style }) => (
+  return (hasTestIDs ? markings : mergeMarkings(markings)).map(({ id, path, style }) => (
     <Path
       key={id}
       d={path}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { FIXED_COLORS } from '@/constants/colors';
@@ -8,9 +8,12 @@ import { projectPoint, traceCircle } from '@/lacrosse/field';
 import type { Variant } from '@/lacrosse/formats';
 import { buildPolylinePath, type Point } from '@/lib/geometry';
 
+import { Deferred } from '../Deferred';
 import { layout } from '../layout-styles';
 import { Field } from './Field';
 import { useProjection } from './use-projection';
+
+const HEIGHT_TO_WIDTH = 1.5;
 
 interface FieldThumbnailProps {
   variant: Variant;
@@ -20,17 +23,17 @@ interface FieldThumbnailProps {
   polylines?: Point[][];
 }
 
-export function FieldThumbnail({
+function ThumbnailDrawing({
   variant,
   width,
   dots = [],
   polylines = [],
 }: FieldThumbnailProps): ReactElement {
-  const projection = useProjection(variant, { width, height: width * 1.5 });
+  const projection = useProjection(variant, { width, height: width * HEIGHT_TO_WIDTH });
   const projectAll = (points: Point[]): Point[] =>
     points.map((point) => projectPoint(projection, point));
   return (
-    <Field projection={projection} style={styles.thumbnail}>
+    <Field projection={projection}>
       <Svg {...projection.viewport} style={layout.overlay} aria-hidden>
         {polylines.length > 0 && (
           <Path
@@ -52,6 +55,18 @@ export function FieldThumbnail({
   );
 }
 
+/** Draws after the first paint, because a picker shows many at once. */
+export function FieldThumbnail(props: FieldThumbnailProps): ReactElement {
+  const { width } = props;
+  return (
+    <View style={[styles.thumbnail, { width, height: width * HEIGHT_TO_WIDTH }]}>
+      <Deferred>
+        <ThumbnailDrawing {...props} />
+      </Deferred>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  thumbnail: { borderRadius: RADIUS.sm },
+  thumbnail: { overflow: 'hidden', borderRadius: RADIUS.sm, backgroundColor: FIXED_COLORS.apron },
 });

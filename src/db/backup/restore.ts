@@ -18,7 +18,7 @@ import {
 } from './format';
 import { parseBackup } from './parse';
 
-/** Binds the whole batch as one JSON parameter, which SQLite unpacks. */
+/** Binds the whole batch as one JSON parameter. SQLite parses each row once, into JSONB. */
 async function insertRows(
   session: Session,
   { table, columns }: BackupTable,
@@ -28,10 +28,11 @@ async function insertRows(
     columns.map(({ name }) => sql.identifier(name)),
     sql`, `,
   );
-  const values = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+  const values = sql.raw(columns.map((_, index) => `cells ->> '$[${index}]'`).join(', '));
   try {
     await session.run(
-      sql`insert into ${table} (${names}) select ${values} from json_each(${JSON.stringify(rows)})`,
+      sql`with batch as materialized (select jsonb(value) as cells from json_each(${JSON.stringify(rows)}))
+        insert into ${table} (${names}) select ${values} from batch`,
     );
   } catch (error) {
     const isConstraintFailure =

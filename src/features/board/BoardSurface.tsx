@@ -115,7 +115,8 @@ export function BoardSurface({
   }
 
   const dragGesture = useDragGesture({ trail, onLift: handleLift, onRelease: handleRelease });
-  const tapGesture = useTapGesture(handleTap);
+  // Disabled during a drag, so that only one recogniser processes each move.
+  const tapGesture = useTapGesture(handleTap, drag === null);
   return (
     <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
       <View

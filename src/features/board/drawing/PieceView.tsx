@@ -1,16 +1,21 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { shallow } from 'zustand/shallow';
 
 import { GraphicText, Jersey } from '@/components/field';
 import { FIXED_COLORS, INK_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
 import { useTrackStyle } from '@/hooks/use-playback';
 import { PIECE_DIAMETERS, type Piece } from '@/lacrosse/board';
+import { projectPoint, type Projection } from '@/lacrosse/field';
 import type { Uniform } from '@/lacrosse/uniform';
-import type { Point } from '@/lib/geometry';
+import { resamplePolyline, type Point } from '@/lib/geometry';
 import { estimateTextWidth } from '@/lib/text';
+
+const TRACK_POINT_COUNT = 32;
 
 interface PieceProps {
   piece: Piece;
@@ -90,11 +95,31 @@ export const StaticPiece = memo(function StaticPiece({
   );
 });
 
-export function MovingPiece({
+interface MovingPieceProps extends PieceProps {
+  progress: SharedValue<number>;
+  projection: Projection;
+  /** One per step, in field coordinates. */
+  paths: Point[][];
+}
+
+/** Compares `paths` by value, because every edit of the board rebuilds them. */
+function arePropsEqual(previous: MovingPieceProps, next: MovingPieceProps): boolean {
+  return (
+    shallow({ ...previous, paths: null }, { ...next, paths: null }) &&
+    isEqual(previous.paths, next.paths)
+  );
+}
+
+export const MovingPiece = memo(function MovingPiece({
   progress,
-  track,
+  projection,
+  paths,
   ...props
-}: PieceProps & { progress: SharedValue<number>; track: Point[][] }): ReactElement {
+}: MovingPieceProps): ReactElement {
+  const track = paths.map((path) => {
+    const pixels = path.map((point) => projectPoint(projection, point));
+    return pixels.length > 2 ? resamplePolyline(pixels, TRACK_POINT_COUNT) : pixels;
+  });
   const trackStyle = useTrackStyle(progress, track);
   return (
     <Animated.View
@@ -104,7 +129,7 @@ export function MovingPiece({
       <PieceShape {...props} />
     </Animated.View>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   piece: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },

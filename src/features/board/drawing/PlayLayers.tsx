@@ -12,12 +12,9 @@ import {
 } from '@/lacrosse/board';
 import { projectPoint, type Projection } from '@/lacrosse/field';
 import type { Uniform } from '@/lacrosse/uniform';
-import { resamplePolyline, type Point } from '@/lib/geometry';
 
 import { MovingPiece, StaticPiece } from './PieceView';
 import { StrokeLayer } from './StrokeLayer';
-
-const TRACK_POINT_COUNT = 32;
 
 interface PlayLayersProps {
   play: Play;
@@ -44,15 +41,6 @@ export function PlayLayers({
   const testID = progress && 'board-item';
   const pieceProps = { fieldLength: projection.bounds.height, uniform, testID };
 
-  function buildTrack(pieceId: string): Point[][] {
-    return frames.map(({ paths, startPositions }) => {
-      const pixels = (paths[pieceId] ?? [startPositions[pieceId]]).map((point) =>
-        projectPoint(projection, point),
-      );
-      return pixels.length > 2 ? resamplePolyline(pixels, TRACK_POINT_COUNT) : pixels;
-    });
-  }
-
   return (
     // One container, so that a stroke being drawn beside it does not lay out every piece again.
     <View style={StyleSheet.absoluteFill}>
@@ -69,7 +57,10 @@ export function PlayLayers({
               key={piece.id}
               piece={piece}
               progress={progress}
-              track={buildTrack(piece.id)}
+              projection={projection}
+              paths={frames.map(
+                ({ paths, startPositions }) => paths[piece.id] ?? [startPositions[piece.id]],
+              )}
               {...pieceProps}
             />
           ) : (

@@ -82,7 +82,7 @@ export function UnfinishedStroke({
 }: UnfinishedStrokeProps): ReactElement {
   const pathProps = useTrailPathProps(trail, kind !== 'curve');
   return (
-    <View style={[layout.overlay, styles.ownLayer]}>
+    <View style={[layout.anchor, styles.ownLayer, projection.viewport]}>
       <Svg {...projection.viewport} aria-hidden>
         <AnimatedPath
           animatedProps={pathProps}
@@ -96,5 +96,5 @@ export function UnfinishedStroke({
 
 const styles = StyleSheet.create({
   // Makes a browser composite the view separately, as a phone does with every view.
-  ownLayer: { backfaceVisibility: 'hidden', overflow: 'hidden', width: '100%', height: '100%' },
+  ownLayer: { backfaceVisibility: 'hidden', overflow: 'hidden' },
 });

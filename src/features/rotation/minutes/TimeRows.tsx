@@ -10,6 +10,7 @@ import { LegendItem } from '@/components/LegendItem';
 import { Meter } from '@/components/Meter';
 import { PlayerRow } from '@/components/PlayerRow';
 import { ROLE_COLORS } from '@/constants/colors';
+import { useDeferredSlice } from '@/hooks/use-deferred-slice';
 import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { formatMinutes } from '@/i18n/labels';
@@ -18,6 +19,8 @@ import type { PlayingTime } from '@/lacrosse/game';
 import { findById } from '@/lib/collections';
 import { roundToMinutes } from '@/lib/dates';
 import { formatPercentage, joinDetails } from '@/lib/text';
+
+const FIRST_PAINT_ROW_COUNT = 7;
 
 export function RoleMeter({
   time,
@@ -53,6 +56,7 @@ export function TimeRows({ times }: { times: PlayingTime[] }): ReactElement {
     times.filter(({ presentMs }) => presentMs > 0),
     [({ playedMs }) => -playedMs],
   );
+  const shown = useDeferredSlice(sorted, FIRST_PAINT_ROW_COUNT);
   return (
     <View style={layout.stack}>
       <View style={layout.wrap}>
@@ -64,7 +68,7 @@ export function TimeRows({ times }: { times: PlayingTime[] }): ReactElement {
         {t('minutes.explanation')}
       </AppText>
       <View>
-        {sorted.map((time) => {
+        {shown.map((time) => {
           const player = findById(players, time.playerId);
           return (
             player && (

@@ -1,12 +1,14 @@
 import { range } from 'es-toolkit/math';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layout-styles';
 import { FIXED_COLORS, ROLE_COLORS } from '@/constants/colors';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { FONT_FAMILIES } from '@/constants/typography';
+import { useDeferredSlice } from '@/hooks/use-deferred-slice';
 import { useTranslator } from '@/hooks/use-language';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatMinutes, formatStamp, getPeriodLabel } from '@/i18n/labels';
@@ -20,6 +22,7 @@ import type { PlanCell, PlanRow } from './plan-rows';
 
 const HEADER_HEIGHT = 24;
 const NAME_WIDTH_EM = 5;
+const FIRST_PAINT_ROW_COUNT = 11;
 
 interface RotationGridProps {
   rows: PlanRow[];
@@ -38,7 +41,7 @@ interface GridCellProps extends PlanCell {
 }
 
 /** A single text node, because a grid has hundreds of cells. */
-function GridCell({
+const GridCell = memo(function GridCell({
   role,
   isPresent,
   isPinned,
@@ -70,7 +73,7 @@ function GridCell({
       {`${role ?? ' '}${isOutOfPosition ? '!' : ''}`}
     </Text>
   );
-}
+});
 
 function PlayerLabel({ player, minutes }: { player: PlayerDraft; minutes: string }): ReactElement {
   const styles = useStyles();
@@ -101,6 +104,8 @@ export function RotationGrid({
 }: RotationGridProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
+  const shownRows = useDeferredSlice(rows, FIRST_PAINT_ROW_COUNT);
+  const handlePress = useLatestCallback(onPressCell);
   const shiftLabels = range(timing.periodCount * shiftsPerPeriod).map((shift) =>
     formatStamp(t, timing, getShiftStamp(timing, shiftsPerPeriod, shift)),
   );
@@ -108,7 +113,7 @@ export function RotationGrid({
   return (
     <View style={styles.row}>
       <View style={styles.names}>
-        {rows.map(({ player, playedMs }) => (
+        {shownRows.map(({ player, playedMs }) => (
           <PlayerLabel key={player.id} player={player} minutes={formatMinutes(t, playedMs)} />
         ))}
       </View>
@@ -128,7 +133,7 @@ export function RotationGrid({
               </AppText>
             ))}
           </View>
-          {rows.map(({ player, cells }) => (
+          {shownRows.map(({ player, cells }) => (
             <View key={player.id} style={styles.row}>
               {cells.map((cell, shift) => (
                 <GridCell
@@ -139,7 +144,7 @@ export function RotationGrid({
                   shiftLabel={shiftLabels[shift]}
                   stateLabel={stateLabels[cell.role ?? 'bench']}
                   startsPeriod={shift % shiftsPerPeriod === 0}
-                  onPress={onPressCell}
+                  onPress={handlePress}
                 />
               ))}
             </View>
