@@ -9,6 +9,7 @@ import { BrowserDateInput } from './BrowserDateInput';
 import { createBrowserDatabase } from './database';
 import { browserFiles, browserSharing, createBrowserPhotos } from './files';
 import { browserPrinting } from './printing';
+import './page.css';
 
 const parameters = new URLSearchParams(window.location.search);
 

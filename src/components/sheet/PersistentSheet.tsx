@@ -12,8 +12,8 @@ interface PersistentSheetProps extends SheetProps {
 }
 
 /**
- * A sheet over `children` whose `page` stays mounted while it is closed. Opening it needs no React
- * mount and no native modal, which suits a sheet that opens hundreds of times in a game.
+ * A sheet over `children` whose `page` stays laid out while it is closed. Opening it needs no mount,
+ * layout or native modal, which suits a sheet that opens hundreds of times in a game.
  */
 export function PersistentSheet({
   isOpen,
@@ -31,6 +31,8 @@ export function PersistentSheet({
       <View
         role="dialog"
         aria-modal={isOpen}
+        aria-hidden={!isOpen}
+        collapsable={false}
         aria-labelledby={titleId}
         style={[StyleSheet.absoluteFill, !isOpen && styles.hidden]}
       >
@@ -43,5 +45,5 @@ export function PersistentSheet({
 }
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });
