@@ -9,12 +9,14 @@ import { BrowserDateInput } from './BrowserDateInput';
 import { createBrowserDatabase } from './database';
 import { browserFiles, browserSharing, createBrowserPhotos } from './files';
 import { browserPrinting } from './printing';
+import { enableTouchPresses } from './touch-presses';
 import './page.css';
 
 const parameters = new URLSearchParams(window.location.search);
 
 // Hides inactive tabs, as on a phone. Otherwise they stay in the tab order.
 enableScreens();
+enableTouchPresses();
 
 // In a browser, view-shot clones the whole document. Images are rendered in a sheet, outside the root.
 document.getElementById('root')?.setAttribute('data-html2canvas-ignore', '');

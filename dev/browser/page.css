@@ -1,6 +1,6 @@
-/* A phone gives no touch or focus to the children of a hidden sheet. */
+/* Takes a closed sheet out of the tab order and keeps its layout, as a phone does. */
 [role='dialog'][aria-hidden='true'] {
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* The counterpart of lineBreakStrategyIOS="hangul-word". */

@@ -3,9 +3,6 @@ import type { ReactElement } from 'react';
 
 import { TAB_ROUTES, TabBar, TabScene } from '@/features/shell';
 
-/** Not prerendered: on iOS, a gesture that mounts in a detached screen cannot cancel a press. */
-const GESTURE_ROUTES = [TAB_ROUTES.lineup, TAB_ROUTES.board];
-
 export default function TabsLayout(): ReactElement {
   return (
     // A launch opens the index route, the lineup. `initialRouteName` applies only after setup.
@@ -18,8 +15,9 @@ export default function TabsLayout(): ReactElement {
       )}
       tabBar={(props) => <TabBar {...props} />}
     >
+      {/* The lineup is lazy: on iOS, a gesture that mounts in a hidden tab cannot cancel a press. */}
       {Object.values(TAB_ROUTES).map((name) => (
-        <Tabs.Screen key={name} name={name} options={{ lazy: GESTURE_ROUTES.includes(name) }} />
+        <Tabs.Screen key={name} name={name} options={{ lazy: name === TAB_ROUTES.lineup }} />
       ))}
     </Tabs>
   );

@@ -45,5 +45,5 @@ export function PersistentSheet({
 }
 
 const styles = StyleSheet.create({
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  hidden: { opacity: 0, transform: [{ translateY: '-100%' }] },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AfterFirstFocus } from '@/components/AfterFirstFocus';
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { FieldArea } from '@/components/field';
@@ -84,18 +85,20 @@ function OpenBoard({ stored }: { stored: BoardDraft | null }): ReactElement {
         />
       }
     >
-      <FieldArea>
-        {(size) => (
-          <BoardSurface
-            size={size}
-            board={draft}
-            tool={tool}
-            color={INK_COLORS[ink]}
-            playback={playback}
-            onAction={editor.applyAction}
-          />
-        )}
-      </FieldArea>
+      <AfterFirstFocus>
+        <FieldArea>
+          {(size) => (
+            <BoardSurface
+              size={size}
+              board={draft}
+              tool={tool}
+              color={INK_COLORS[ink]}
+              playback={playback}
+              onAction={editor.applyAction}
+            />
+          )}
+        </FieldArea>
+      </AfterFirstFocus>
       {caption ? (
         <AppText
           variant="label"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import { AfterFirstFocus } from '@/components/AfterFirstFocus';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
@@ -89,7 +90,9 @@ export function StepBar({
       >
         <AppText variant="label" maxFontSizeMultiplier={1.2}>{`${speed}×`}</AppText>
       </Touchable>
-      <Timeline stepCount={stepCount} playback={playback} />
+      <AfterFirstFocus>
+        <Timeline stepCount={stepCount} playback={playback} />
+      </AfterFirstFocus>
       <IconButton
         variant="plain"
         icon="add"
