@@ -74,6 +74,15 @@ test('an unsaved board survives a change of mode and a restart, in its own mode'
   await expect(findAll(page, 'board-item')).toHaveCount(11);
 });
 
+test('undoing Clear brings a board back in its own mode', async ({ page }) => {
+  await drawOnBoard(page, [0.3, 0.3], [0.7, 0.6]);
+  await tapEach(page, 'tab-lineup', 'mode-women');
+  await expect(findAll(page, 'empty-slot')).toHaveCount(12);
+  await tapEach(page, 'tab-board', 'tool-clear', 'tool-undo');
+  await tapEach(page, 'tool-token', 'token-formation', 'formation-option');
+  await expect(findAll(page, 'board-item')).toHaveCount(11);
+});
+
 test('a lineup loads as numbered tokens', async ({ page }) => {
   await importRoster(page, 'G');
   await tapEach(

@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/sheet';
 import { FIXED_COLORS, INK_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
+import { useRestorePointDate } from '@/hooks/use-backup';
 import { useBoardDraft } from '@/hooks/use-boards';
 import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
@@ -28,7 +29,10 @@ import { useBoardEditor } from './use-board-editor';
 
 export function BoardScreen(): ReactElement {
   const stored = useBoardDraft();
-  return stored === undefined ? <MissingRecordScreen isLoading /> : <OpenBoard stored={stored} />;
+  const restoreDate = useRestorePointDate();
+  if (stored === undefined || restoreDate === undefined) return <MissingRecordScreen isLoading />;
+  // The key discards the undo history when a backup replaces the draft.
+  return <OpenBoard key={restoreDate} stored={stored} />;
 }
 
 function OpenBoard({ stored }: { stored: BoardDraft | null }): ReactElement {

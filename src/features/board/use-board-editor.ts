@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object';
 import { useState } from 'react';
 
 import { useEditBoardDraft } from '@/hooks/use-boards';
@@ -30,7 +31,10 @@ export interface BoardEditor {
   openBoard: (content: BoardContent | null, boardId?: string) => void;
 }
 
-const EMPTY_STACKS: Omit<History<Play>, 'present'> = { past: [], future: [] };
+/** Includes the field, which a blank board can change between two actions. */
+type Snapshot = Play & Variant;
+
+const EMPTY_STACKS: Omit<History<Snapshot>, 'present'> = { past: [], future: [] };
 
 function createEmptyDraft(variant: Variant): BoardDraft {
   return {
@@ -51,22 +55,23 @@ export function useBoardEditor(stored: BoardDraft | null): BoardEditor {
   // An empty, unsaved board follows the team's mode and format.
   const isBlank = !stored || (stored.boardId === null && isPlayEmpty(stored));
   const draft = isBlank ? { ...createEmptyDraft(team), view: stored?.view ?? 'full' } : stored;
-  const history: History<Play> = {
+  const history: History<Snapshot> = {
     ...stacks,
-    present: { items: draft.items, captions: draft.captions },
+    present: pick(draft, ['items', 'captions', 'mode', 'format']),
   };
 
-  function commitHistory({ present, ...newStacks }: History<Play>): void {
+  function commitHistory({ present, ...newStacks }: History<Snapshot>, base: BoardDraft): void {
     if (present === history.present) return;
     setStacks(newStacks);
-    saveDraft({ ...draft, ...present, hasUnsavedChanges: true });
+    saveDraft({ ...base, ...present, hasUnsavedChanges: true });
   }
 
   function applyAction(action: BoardAction): void {
     const play = applyBoardAction(history.present, action, draft);
     if (play.items.length > MAX_BOARD_ITEMS)
       showViolation(new RuleViolationError('boardFull', { limit: MAX_BOARD_ITEMS }));
-    else commitHistory(pushSnapshot(history, play));
+    else if (play !== history.present)
+      commitHistory(pushSnapshot(history, { ...history.present, ...play }), draft);
   }
 
   function openBoard(content: BoardContent | null, boardId?: string): void {
@@ -85,8 +90,9 @@ export function useBoardEditor(stored: BoardDraft | null): BoardEditor {
     canRedo: stacks.future.length > 0,
     applyAction,
     openBoard,
-    undoAction: () => commitHistory(undoSnapshot(history)),
-    redoAction: () => commitHistory(redoSnapshot(history)),
+    // The stored draft still has the name that a cleared board no longer shows.
+    undoAction: () => commitHistory(undoSnapshot(history), stored ?? draft),
+    redoAction: () => commitHistory(redoSnapshot(history), stored ?? draft),
     updateDraft: (changes) => saveDraft({ ...draft, ...changes }),
   };
 }
