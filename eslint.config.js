@@ -7,7 +7,7 @@ const globals = require('globals');
 
 /** A directory may import only from its own layer and the layers after it. */
 const LAYERS = [
-  ['app'],
+  ['app', 'routing'],
   ['features'],
   ['hooks', 'components'],
   ['db', 'i18n', 'services'],
@@ -28,7 +28,7 @@ const IMPORT_ZONES = [
     from: './src/features',
     except: [`./${feature}`],
   })),
-  { target: listPaths(['app', 'features', 'components']), from: './src/db' },
+  { target: listPaths(['app', 'routing', 'features', 'components']), from: './src/db' },
   { target: listPaths(LAYERS.flat()), from: './src/device' },
   { target: ['./src', './index.ts'], from: ['./dev', './test'] },
 ];

@@ -1,1 +1,3 @@
-export { ArchiveScreen as default } from '@/features/team';
+import { createLazyComponent } from '@/routing/create-lazy-component';
+
+export default createLazyComponent(({ ArchiveScreen }) => <ArchiveScreen />);

@@ -1,1 +1,3 @@
-export { EventFormScreen as default } from '@/features/schedule';
+import { createLazyComponent } from '@/routing/create-lazy-component';
+
+export default createLazyComponent(({ EventFormScreen }) => <EventFormScreen />);

@@ -1,1 +1,3 @@
-export { CalendarImportScreen as default } from '@/features/transfer';
+import { createLazyComponent } from '@/routing/create-lazy-component';
+
+export default createLazyComponent(({ CalendarImportScreen }) => <CalendarImportScreen />);

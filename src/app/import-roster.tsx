@@ -1,1 +1,3 @@
-export { RosterImportScreen as default } from '@/features/transfer';
+import { createLazyComponent } from '@/routing/create-lazy-component';
+
+export default createLazyComponent(({ RosterImportScreen }) => <RosterImportScreen />);

@@ -1,1 +1,3 @@
-export { PlayerFormScreen as default } from '@/features/team';
+import { createLazyComponent } from '@/routing/create-lazy-component';
+
+export default createLazyComponent(({ PlayerFormScreen }) => <PlayerFormScreen />);

@@ -1,1 +1,3 @@
-export { TeamTimeScreen as default } from '@/features/rotation';
+import { createLazyComponent } from '@/routing/create-lazy-component';
+
+export default createLazyComponent(({ TeamTimeScreen }) => <TeamTimeScreen />);

@@ -1,1 +1,3 @@
-export { SeasonTableScreen as default } from '@/features/stats';
+import { createLazyComponent } from '@/routing/create-lazy-component';
+
+export default createLazyComponent(({ SeasonTableScreen }) => <SeasonTableScreen />);

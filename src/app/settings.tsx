@@ -1,13 +1,8 @@
-import type { ReactElement } from 'react';
+import { createLazyComponent } from '@/routing/create-lazy-component';
 
-import { SettingsScreen } from '@/features/settings';
-import { BackupSection, ExportSection } from '@/features/transfer';
-
-export default function SettingsRoute(): ReactElement {
-  return (
-    <SettingsScreen>
-      <BackupSection />
-      <ExportSection />
-    </SettingsScreen>
-  );
-}
+export default createLazyComponent(({ SettingsScreen, BackupSection, ExportSection }) => (
+  <SettingsScreen>
+    <BackupSection />
+    <ExportSection />
+  </SettingsScreen>
+));

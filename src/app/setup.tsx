@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { SetupScreen } from '@/features/setup';
-import { RestoreLink } from '@/features/transfer';
+import { createLazyComponent } from '@/routing/create-lazy-component';
+
+const LazyRestoreLink = createLazyComponent(({ RestoreLink }) => <RestoreLink />);
 
 export default function SetupRoute(): ReactElement {
-  return <SetupScreen restoreLink={<RestoreLink />} />;
+  return <SetupScreen restoreLink={<LazyRestoreLink />} />;
 }

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { use, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 

@@ -3,7 +3,7 @@ import { use, type ReactElement } from 'react';
 import { useLanguage, useTranslator } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
 import { ColorSchemeContext } from '@/hooks/use-theme';
-import { formatDate } from '@/i18n/labels';
+import { formatDate } from '@/i18n/date-labels';
 import type { DateInputProps } from '@/services';
 
 import { Button } from './Button';

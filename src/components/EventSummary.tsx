@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslator } from '@/hooks/use-language';
-import { formatStart } from '@/i18n/labels';
+import { formatStart } from '@/i18n/date-labels';
 import type { EventDetails } from '@/lacrosse/schedule';
 import { joinDetails } from '@/lib/text';
 

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { range } from 'es-toolkit/math';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import {
   applyClockCommand,

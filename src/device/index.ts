@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, without which i18next falls back to English for a count of 1.
+import 'intl-pluralrules';
+
 import { Appearance } from 'react-native';
 
 import type { Services } from '@/services';

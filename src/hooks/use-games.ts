@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { debounce } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';

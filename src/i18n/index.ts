@@ -1,7 +1,4 @@
-// Hermes has no Intl.PluralRules, without which i18next falls back to English for a count of 1.
-import 'intl-pluralrules';
-
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { createInstance, type TFunction } from 'i18next';
 
 import type { Language } from '@/constants/preferences';

@@ -1,6 +1,3 @@
-import { format } from 'date-fns/format';
-import { enUS } from 'date-fns/locale/en-US';
-import { ko } from 'date-fns/locale/ko';
 import type { TFunction } from 'i18next';
 
 import { resolveVariant, type Mode, type Timing, type Variant } from '@/lacrosse/formats';
@@ -8,16 +5,8 @@ import { getRemainingMs, type EventKind, type Stamp, type StatColumn } from '@/l
 import { listPositions, type PlayerDraft } from '@/lacrosse/roster';
 import type { RuleCode } from '@/lacrosse/rule-violation';
 import type { EventDetails } from '@/lacrosse/schedule';
-import {
-  formatDuration,
-  hasStartTime,
-  parseStartAt,
-  roundToMinutes,
-  type StartAt,
-} from '@/lib/dates';
+import { formatDuration, roundToMinutes } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
-
-import type { en } from './en';
 
 export function describeViolation(
   t: TFunction,
@@ -25,26 +14,6 @@ export function describeViolation(
   details: Record<string, string | number> = {},
 ): string {
   return t(`errors.${code}`, { limit: '', value: '', ...details });
-}
-
-export function formatDate(
-  t: TFunction,
-  date: Date,
-  pattern: keyof typeof en.datePatterns,
-): string {
-  return format(date, t(`datePatterns.${pattern}`), {
-    locale: t('common.languageCode') === 'en' ? enUS : ko,
-  });
-}
-
-export function formatStartTime(t: TFunction, startAt: StartAt): string {
-  return hasStartTime(startAt)
-    ? formatDate(t, parseStartAt(startAt), 'time')
-    : t('schedule.timeToBeSet');
-}
-
-export function formatStart(t: TFunction, startAt: StartAt): string {
-  return joinDetails(formatDate(t, parseStartAt(startAt), 'fullDate'), formatStartTime(t, startAt));
 }
 
 export function describeVariant(t: TFunction, variant: Variant): string {

@@ -1,1 +1,3 @@
-export { BoardScreen as default } from '@/features/board';
+import { createLazyComponent } from '@/routing/create-lazy-component';
+
+export default createLazyComponent(({ BoardScreen }) => <BoardScreen />);

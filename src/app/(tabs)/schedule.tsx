@@ -1,1 +1,3 @@
-export { ScheduleScreen as default } from '@/features/schedule';
+import { createLazyComponent } from '@/routing/create-lazy-component';
+
+export default createLazyComponent(({ ScheduleScreen }) => <ScheduleScreen />);

@@ -1,9 +1,5 @@
-import type { ReactElement } from 'react';
+import { createLazyComponent } from '@/routing/create-lazy-component';
 
-import { PlayerTimeCard } from '@/features/rotation';
-import { PlayerSeasonCards } from '@/features/stats';
-import { PlayerScreen } from '@/features/team';
-
-export default function PlayerRoute(): ReactElement {
-  return <PlayerScreen sections={[PlayerSeasonCards, PlayerTimeCard]} />;
-}
+export default createLazyComponent(({ PlayerTimeCard, PlayerSeasonCards, PlayerScreen }) => (
+  <PlayerScreen sections={[PlayerSeasonCards, PlayerTimeCard]} />
+));

@@ -12,7 +12,7 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { useTranslator } from '@/hooks/use-language';
 import { selectDay } from '@/hooks/use-selected-day';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { formatDate } from '@/i18n/labels';
+import { formatDate } from '@/i18n/date-labels';
 import type { ScheduleEntry } from '@/lacrosse/schedule';
 import { formatDayKey, parseStartAt } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';

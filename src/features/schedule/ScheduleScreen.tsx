@@ -16,7 +16,7 @@ import { useMonthEvents } from '@/hooks/use-events';
 import { useStartUnscheduledGame } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { selectDay, useSelectedDay } from '@/hooks/use-selected-day';
-import { formatDate } from '@/i18n/labels';
+import { formatDate } from '@/i18n/date-labels';
 import type { EventType } from '@/lacrosse/schedule';
 import { formatDayKey, parseStartAt } from '@/lib/dates';
 

@@ -2,7 +2,7 @@ import { setDay } from 'date-fns/setDay';
 import { range } from 'es-toolkit/math';
 import type { TFunction } from 'i18next';
 
-import { formatDate } from '@/i18n/labels';
+import { formatDate } from '@/i18n/date-labels';
 
 /** As returned by `Date.getDay`: 0 is Sunday. */
 export const WEEKDAYS = range(7);

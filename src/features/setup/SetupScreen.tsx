@@ -10,7 +10,7 @@ import { LanguageControl } from '@/components/LanguageControl';
 import { layout } from '@/components/layout-styles';
 import { NoticeHost } from '@/components/NoticeHost';
 import { FIXED_COLORS } from '@/constants/colors';
-import { RADIUS, SPACE } from '@/constants/layout';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { useTranslator } from '@/hooks/use-language';
 import { useUpdateSettings } from '@/hooks/use-settings';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -38,7 +38,7 @@ export function SetupScreen({ restoreLink }: { restoreLink: ReactNode }): ReactE
             {t('common.appName')}
           </AppText>
           <AppText style={styles.tagline}>{t('common.tagline')}</AppText>
-          {restoreLink}
+          <View style={styles.restoreLink}>{restoreLink}</View>
         </View>
         <View
           style={[styles.panel, layout.contentWidth, { paddingBottom: insets.bottom + SPACE.lg }]}
@@ -68,6 +68,8 @@ const useStyles = createThemedStyles((colors) =>
     },
     name: { color: FIXED_COLORS.white },
     tagline: { color: FIXED_COLORS.brandLight },
+    // Reserves the height of the link, which loads after the first paint.
+    restoreLink: { alignSelf: 'stretch', minHeight: TOUCH_TARGET },
     panel: {
       gap: SPACE.lg,
       padding: SPACE.lg,

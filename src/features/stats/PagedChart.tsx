@@ -11,7 +11,7 @@ import { TEXT_VARIANTS } from '@/constants/typography';
 import { useTranslator } from '@/hooks/use-language';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useColors } from '@/hooks/use-theme';
-import { formatDate } from '@/i18n/labels';
+import { formatDate } from '@/i18n/date-labels';
 import type { GameHeading } from '@/lacrosse/season';
 import { parseStartAt } from '@/lib/dates';
 

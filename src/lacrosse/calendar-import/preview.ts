@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 import { MAX_LINE_LENGTH, MAX_NOTES_LENGTH } from '@/constants/limits';
 import { parseStartAt, type StartAt } from '@/lib/dates';

@@ -1,5 +1,5 @@
 import { dropRightWhile, maxBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { findById } from '@/lib/collections';
 

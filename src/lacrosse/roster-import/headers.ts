@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 
 import { normalizeText } from '@/lib/text';
 

@@ -1,15 +1,8 @@
-import type { ReactElement } from 'react';
-
 import { GameLoader } from '@/components/GameLoader';
-import { GameScreen } from '@/features/game';
-import { GameTimeCard } from '@/features/rotation';
+import { createLazyComponent } from '@/routing/create-lazy-component';
 
-export default function GameRoute(): ReactElement {
-  return (
-    <GameLoader>
-      {(record) => (
-        <GameScreen record={record} playingTimeCard={<GameTimeCard record={record} />} />
-      )}
-    </GameLoader>
-  );
-}
+export default createLazyComponent(({ GameScreen, GameTimeCard }) => (
+  <GameLoader>
+    {(record) => <GameScreen record={record} playingTimeCard={<GameTimeCard record={record} />} />}
+  </GameLoader>
+));

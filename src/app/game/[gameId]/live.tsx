@@ -1,18 +1,10 @@
-import type { ReactElement } from 'react';
-
 import { GameLoader } from '@/components/GameLoader';
-import { LiveScreen } from '@/features/game';
-import { SubstitutionControls } from '@/features/rotation';
+import { createLazyComponent } from '@/routing/create-lazy-component';
 
-export default function LiveRoute(): ReactElement {
-  return (
-    <GameLoader>
-      {(record) => (
-        <LiveScreen
-          record={record}
-          substitutionControls={<SubstitutionControls record={record} />}
-        />
-      )}
-    </GameLoader>
-  );
-}
+export default createLazyComponent(({ LiveScreen, SubstitutionControls }) => (
+  <GameLoader>
+    {(record) => (
+      <LiveScreen record={record} substitutionControls={<SubstitutionControls record={record} />} />
+    )}
+  </GameLoader>
+));

@@ -1,8 +1,6 @@
-import type { ReactElement } from 'react';
-
 import { GameLoader } from '@/components/GameLoader';
-import { LogScreen } from '@/features/game';
+import { createLazyComponent } from '@/routing/create-lazy-component';
 
-export default function LogRoute(): ReactElement {
-  return <GameLoader>{(record) => <LogScreen record={record} />}</GameLoader>;
-}
+export default createLazyComponent(({ LogScreen }) => (
+  <GameLoader>{(record) => <LogScreen record={record} />}</GameLoader>
+));

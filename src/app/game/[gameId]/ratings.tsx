@@ -1,8 +1,6 @@
-import type { ReactElement } from 'react';
-
 import { GameLoader } from '@/components/GameLoader';
-import { RatingsScreen } from '@/features/game';
+import { createLazyComponent } from '@/routing/create-lazy-component';
 
-export default function RatingsRoute(): ReactElement {
-  return <GameLoader>{(record) => <RatingsScreen record={record} />}</GameLoader>;
-}
+export default createLazyComponent(({ RatingsScreen }) => (
+  <GameLoader>{(record) => <RatingsScreen record={record} />}</GameLoader>
+));

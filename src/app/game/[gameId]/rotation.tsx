@@ -1,8 +1,6 @@
-import type { ReactElement } from 'react';
-
 import { GameLoader } from '@/components/GameLoader';
-import { RotationScreen } from '@/features/rotation';
+import { createLazyComponent } from '@/routing/create-lazy-component';
 
-export default function RotationRoute(): ReactElement {
-  return <GameLoader>{(record) => <RotationScreen record={record} />}</GameLoader>;
-}
+export default createLazyComponent(({ RotationScreen }) => (
+  <GameLoader>{(record) => <RotationScreen record={record} />}</GameLoader>
+));

@@ -7,7 +7,8 @@ import { layout } from '@/components/layout-styles';
 import { FIXED_COLORS } from '@/constants/colors';
 import type { GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
-import { formatDate, getPeriodLabel, getStatLabel } from '@/i18n/labels';
+import { formatDate } from '@/i18n/date-labels';
+import { getPeriodLabel, getStatLabel } from '@/i18n/labels';
 import {
   buildBoxScore,
   countScoreByPeriod,

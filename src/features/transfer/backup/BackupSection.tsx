@@ -11,7 +11,7 @@ import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { useServices } from '@/hooks/use-services';
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
-import { formatStart } from '@/i18n/labels';
+import { formatStart } from '@/i18n/date-labels';
 import { formatDayKey } from '@/lib/dates';
 import { buildFileName } from '@/lib/text';
 

@@ -31,7 +31,7 @@ export function RestoreLink(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch', paddingHorizontal: SPACE.lg },
+  container: { paddingHorizontal: SPACE.lg },
   link: { alignSelf: 'center', justifyContent: 'center', minHeight: TOUCH_TARGET },
   label: { color: FIXED_COLORS.white, textDecorationLine: 'underline' },
 });

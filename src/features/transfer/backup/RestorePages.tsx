@@ -8,7 +8,7 @@ import { clearUndoStacks } from '@/hooks/use-game-log';
 import { useTranslator } from '@/hooks/use-language';
 import { discardFailedWrites, showToast } from '@/hooks/use-notices';
 import { i18n } from '@/i18n';
-import { formatStart } from '@/i18n/labels';
+import { formatStart } from '@/i18n/date-labels';
 
 import { ProgressBar } from './ProgressBar';
 

@@ -15,7 +15,8 @@ import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { selectDay } from '@/hooks/use-selected-day';
 import { useTeam } from '@/hooks/use-teams';
-import { formatStart, getEventTitle } from '@/i18n/labels';
+import { formatStart } from '@/i18n/date-labels';
+import { getEventTitle } from '@/i18n/labels';
 import {
   buildCalendarPreview,
   type CalendarFile,
