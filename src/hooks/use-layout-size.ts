@@ -1,20 +1,30 @@
-import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Size } from '@/lib/geometry';
 
-/** Returns the size of a view, null before its first layout, and the view's `onLayout` handler. */
-export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
-  const [size, setSize] = useState<Size | null>(null);
+interface MeasuredViewProps {
+  ref: RefObject<View | null>;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    const { width, height } = nativeEvent.layout;
+/** Returns the size of a view, null before its first layout, and the props to give that view. */
+export function useLayoutSize(): [Size | null, MeasuredViewProps] {
+  const ref = useRef<View>(null);
+  const [size, setSize] = useState<Size | null>(null);
+  const updateSize = useLatestCallback(({ width, height }: Size) => {
     // A hidden screen reports a zero size.
     if (width > 0)
       setSize((current) =>
         current?.width === width && current.height === height ? current : { width, height },
       );
-  }
+  });
+  // On a phone this is synchronous, so the content is in the first frame. `onLayout` comes later.
+  useLayoutEffect(
+    () => ref.current?.measure((_x, _y, width, height) => updateSize({ width, height })),
+    [updateSize],
+  );
 
-  return [size, handleLayout];
+  return [size, { ref, onLayout: ({ nativeEvent }) => updateSize(nativeEvent.layout) }];
 }

@@ -7,9 +7,9 @@ import type { Size } from '@/lib/geometry';
 
 /** Fills the available space with the apron colour, and renders `children` once it is measured. */
 export function FieldArea({ children }: { children: (size: Size) => ReactNode }): ReactElement {
-  const [size, handleLayout] = useLayoutSize();
+  const [size, measureProps] = useLayoutSize();
   return (
-    <View onLayout={handleLayout} testID="field-area" style={styles.area}>
+    <View {...measureProps} testID="field-area" style={styles.area}>
       <View style={StyleSheet.absoluteFill}>{size && children(size)}</View>
     </View>
   );

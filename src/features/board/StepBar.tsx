@@ -29,7 +29,7 @@ function Timeline({
 }: Pick<StepBarProps, 'stepCount' | 'playback'>): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
-  const [size, handleLayout] = useLayoutSize();
+  const [size, measureProps] = useLayoutSize();
   const scrubGesture = useScrubGesture(playback, stepCount, size?.width ?? 1);
   const progressStyle = useProgressStyle(playback.progress, stepCount);
   return (
@@ -37,7 +37,7 @@ function Timeline({
       <View
         collapsable={false}
         role="radiogroup"
-        onLayout={handleLayout}
+        {...measureProps}
         testID="step-timeline"
         style={styles.timeline}
       >

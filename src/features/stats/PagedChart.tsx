@@ -51,7 +51,7 @@ export function PagedChart<Game extends GameHeading>({
 }: PagedChartProps<Game>): ReactElement {
   const t = useTranslator();
   const colors = useColors();
-  const [size, handleLayout] = useLayoutSize();
+  const [size, measureProps] = useLayoutSize();
   const [pagesBack, setPagesBack] = useState(0);
   const { data: library } = useQuery({
     queryKey: ['chart-library'],
@@ -88,7 +88,7 @@ export function PagedChart<Game extends GameHeading>({
         aria-label={visible
           .map((game) => `${formatDay(game)} ${game.opponent} ${describeValue(game)}`)
           .join(', ')}
-        onLayout={handleLayout}
+        {...measureProps}
         testID={testID}
         style={styles.chart}
       >

@@ -16,7 +16,7 @@ const MAX_BAR_WIDTH = 16;
 export function LeadChart({ leads }: { leads: { period: number; lead: number }[] }): ReactElement {
   const t = useTranslator();
   const colors = useColors();
-  const [size, handleLayout] = useLayoutSize();
+  const [size, measureProps] = useLayoutSize();
   const width = size?.width ?? 0;
   const largestLead = Math.max(0, ...leads.map(({ lead }) => lead));
   const largestDeficit = Math.max(0, ...leads.map(({ lead }) => -lead));
@@ -34,7 +34,7 @@ export function LeadChart({ leads }: { leads: { period: number; lead: number }[]
   return (
     <View style={layout.stack}>
       <SectionLabel text={t('game.leadChart')} />
-      <View onLayout={handleLayout} testID="lead-chart">
+      <View {...measureProps} testID="lead-chart">
         <Svg width={width} height={CHART_HEIGHT} aria-hidden>
           <Path d={`M0 0${periodBreaks.join('')}`} stroke={colors.outline} />
           <Path d={traceBars(1)} stroke={colors.positive} strokeWidth={strokeWidth} />
