@@ -28,9 +28,15 @@ const PlayerCell = memo(function PlayerCell({
   disabled,
   onPick,
 }: PlayerCellProps): ReactElement {
+  const shortName = shortenName(player.name, NAME_WIDTH_EM);
   return (
     <Touchable
-      aria-label={joinDetails(formatPlayer(player), detail)}
+      // Voice control needs the visible text, in order, within the label.
+      aria-label={
+        detail
+          ? joinDetails(formatPlayer({ ...player, name: shortName }), detail)
+          : formatPlayer(player)
+      }
       disabled={disabled}
       onPress={() => onPick(player)}
       testID={`pick-${player.number}`}
@@ -38,7 +44,7 @@ const PlayerCell = memo(function PlayerCell({
     >
       <NumberCircle value={player.number} isLarge isEmphasized={isEmphasized} />
       <AppText variant="caption" numberOfLines={1}>
-        {shortenName(player.name, NAME_WIDTH_EM)}
+        {shortName}
       </AppText>
       {detail ? (
         <AppText variant="caption" color="inkMuted" numberOfLines={1}>

@@ -58,8 +58,9 @@ const SlotToken = memo(function SlotToken({
     <Touchable
       aria-label={joinDetails(
         t(`roles.${slot.role}`),
-        player ? formatPlayer(player) : t('lineup.emptySlot'),
-        token.caption,
+        player
+          ? formatPlayer({ ...player, name: joinDetails(token.caption, player.name) })
+          : t('lineup.emptySlot'),
         token.isOutOfPosition && t('lineup.outOfPosition'),
         token.isSelected && t('common.selected'),
       )}

@@ -56,10 +56,11 @@ const GridCell = memo(function GridCell({
   const styles = useStyles();
   if (!isPresent)
     return <View style={[styles.cell, styles.away, startsPeriod && styles.periodStart]} />;
+  const symbol = `${role ?? ' '}${isOutOfPosition ? '!' : ''}`;
   return (
     <Text
       role="button"
-      aria-label={joinDetails(player.name, shiftLabel, stateLabel)}
+      aria-label={joinDetails(player.name, shiftLabel, isOutOfPosition && symbol, stateLabel)}
       onPress={() => onPress(player.id, shift)}
       allowFontScaling={false}
       testID={`cell-${player.number}-${shift}`}
@@ -70,7 +71,7 @@ const GridCell = memo(function GridCell({
         startsPeriod && styles.periodStart,
       ]}
     >
-      {`${role ?? ' '}${isOutOfPosition ? '!' : ''}`}
+      {symbol}
     </Text>
   );
 });
@@ -142,7 +143,10 @@ export function RotationGrid({
                   player={player}
                   shift={shift}
                   shiftLabel={shiftLabels[shift]}
-                  stateLabel={stateLabels[cell.role ?? 'bench']}
+                  stateLabel={joinDetails(
+                    stateLabels[cell.role ?? 'bench'],
+                    cell.isOutOfPosition && t('lineup.outOfPosition'),
+                  )}
                   startsPeriod={shift % shiftsPerPeriod === 0}
                   onPress={handlePress}
                 />
