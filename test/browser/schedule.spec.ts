@@ -1,6 +1,6 @@
 import { expectTexts, fillFields, findAll, findFirst, tapEach } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { setUpTeam, startLiveGame } from './support/flows';
+import { enterResult, setUpTeam, startLiveGame } from './support/flows';
 
 for (const timezoneId of ['America/New_York', 'Asia/Seoul']) {
   test.describe(timezoneId, () => {
@@ -53,4 +53,29 @@ test('deleting a game asks with its result, event count and rating count', async
   await tapEach(page, 'end-game', 'confirm', ...Array(10).fill('rating-value-7'), 'rating-skip');
   await tapEach(page, 'ratings-save', 'event-edit', 'event-delete');
   await expect(page.getByText('Removes the 3–1 result, 9 events and 10 ratings.')).toBeVisible();
+});
+
+test('a game started by mistake returns to scheduled', async ({ page }) => {
+  await setUpTeam(page);
+  await tapEach(
+    page,
+    'tab-schedule',
+    'play-now',
+    'clock-toggle',
+    'live-menu',
+    'live-revert',
+    'confirm',
+  );
+  await expect(findFirst(page, 'enter-score')).toBeVisible();
+  await tapEach(page, 'back');
+  await expect(findAll(page, 'event-row')).toHaveCount(1);
+  await expect(findAll(page, 'resume-live')).toHaveCount(0);
+});
+
+test('scrolling the log loads its earlier events', async ({ page }) => {
+  await setUpTeam(page);
+  await enterResult(page, 'Foxes', 15, 10);
+  await tapEach(page, 'event-row', 'open-log');
+  await findFirst(page, 'log-earlier').scrollIntoViewIfNeeded();
+  await expect(findAll(page, 'log-row')).toHaveCount(25);
 });
