@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
 import { TimingFields } from '@/components/TimingFields';
-import { useCorrectClock } from '@/hooks/use-games';
+import { useCorrectClock } from '@/hooks/use-clock-writes';
 import { useTranslator } from '@/hooks/use-language';
 import type { Game } from '@/lacrosse/game';
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { ConfirmPage } from '@/components/sheet';
-import { useAppearances, useGameRecord } from '@/hooks/use-games';
+import { useAppearances } from '@/hooks/use-game-review';
+import { useGameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { getEventTitle } from '@/i18n/labels';
 import { formatScore } from '@/lacrosse/game';

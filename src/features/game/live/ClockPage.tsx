@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
+import { useCorrectClock } from '@/hooks/use-clock-writes';
 import { useDraft } from '@/hooks/use-draft';
-import { useCorrectClock } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { readClock, type Game } from '@/lacrosse/game';
 

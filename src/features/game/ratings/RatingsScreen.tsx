@@ -19,8 +19,8 @@ import {
   useAutosaveAppearances,
   useAutosaveGameNotes,
   useSaveGameReview,
-  type GameRecord,
-} from '@/hooks/use-games';
+} from '@/hooks/use-game-review';
+import type { GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useAllPlayers } from '@/hooks/use-players';
