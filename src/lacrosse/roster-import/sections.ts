@@ -31,12 +31,10 @@ function isNextHeader(row: string[], { header, mapping }: RosterTable): boolean 
   return cells.length > 1 && (repeatsLabels || hasLabelAsName) && hasNameColumn(mapHeader(row));
 }
 
-/** A title such as "Players,19" or "Name:,Herons" starts with a header word too. */
+/** Requires two fields, because a title such as "Players,19" or "Name,Herons" names one too. */
 function isFirstHeader(row: string[]): boolean {
-  const [label, value = '', ...others] = row.filter(Boolean);
-  const isLabelledValue =
-    value !== '' && others.length === 0 && (label.endsWith(':') || /\d/.test(value));
-  return !isLabelledValue && !readSectionHeading(row) && hasNameColumn(mapHeader(row));
+  const mapping = mapHeader(row);
+  return hasNameColumn(mapping) && Object.keys(mapping).length > 1;
 }
 
 /** Tells a heading or a player from the titles above the first header. */

@@ -7,7 +7,13 @@ import { RuleViolationError } from '../rule-violation';
 import { MAX_CELL_LENGTH, normalizeCell } from './headers';
 import { canBeFamilyName, isNameSuffix, parseTypedLine, type ParsedName } from './name-text';
 import { replacePersonalDetails } from './personal-details';
-import { isPositionText, isStaffText, isTitleText, parseNumberCell } from './vocabulary';
+import {
+  isAdultRole,
+  isPositionText,
+  isStaffText,
+  isTitleText,
+  parseNumberCell,
+} from './vocabulary';
 
 interface Entry extends ParsedName {
   text: string;
@@ -30,15 +36,19 @@ const ANY_SEPARATOR_PATTERN = /(?:[,，、;|](?: and )?| and | & )(?![^([]{0,80}
 const KOREAN_WORD_LIST_PATTERN = /^[가-힣]{2,4}( [가-힣]{2,4}){2,}$/;
 const LABELLED_LINE_PATTERN = /^([^:]{1,30}):(.+)$/;
 const LIST_LABEL_PATTERN = /^(players?|names?|선수|이름)$/i;
-const GUARDIAN_LABEL_PATTERN = /^((parent|guardian|mother|father|mom|dad)s?|학부모|보호자)$/i;
 /** Words that describe the person before them. */
 const DESCRIPTION_PATTERN =
-  /^((co-)?captain|freshman|sophomore|junior|senior|fr|so|lefty|righty|parent|guardian|mom|dad|((head|assistant|asst|team)\.? )?(coach|manager|trainer)|부?주장|감독|코치|매니저|학부모|보호자|(왼|오른)손(잡이)?|\S+학교)\.?$/i;
+  /^((co-)?captain|freshman|sophomore|junior|senior|fr|so|lefty|righty|부?주장|(왼|오른)손(잡이)?|\S+학교)\.?$/i;
 const FULL_NAME_PATTERN = /^\p{Lu}\S* .*\p{Lu}|^[가-힣]{2,}$/u;
 const KOREAN_FULL_NAME_PATTERN = /^(?!(남궁|황보|제갈|선우|독고|사공|서문)$)[가-힣]{2,}$/;
 
 function isPersonName(name: string): boolean {
-  return /\p{L}/u.test(name) && !isNameSuffix(name) && !DESCRIPTION_PATTERN.test(name);
+  return (
+    /\p{L}/u.test(name) &&
+    !isNameSuffix(name) &&
+    !isAdultRole(name) &&
+    !DESCRIPTION_PATTERN.test(name)
+  );
 }
 
 /** Splits `text` into one entry per name. Numbers, positions and descriptions stay with their name. */
@@ -101,7 +111,7 @@ function splitLabelledPeople(text: string): string[] {
 
 function splitTypedLine(line: string, context: LineContext): string[] {
   const [, label = '', text = ''] = (LABELLED_LINE_PATTERN.exec(line) ?? []).map(normalizeText);
-  if (isPositionText(label) || isStaffText(label) || GUARDIAN_LABEL_PATTERN.test(label))
+  if (isPositionText(label) || isStaffText(label) || isAdultRole(label))
     return splitLabelledPeople(text).map((person) => `${person}; ${label}`);
   if (LIST_LABEL_PATTERN.test(label)) return splitLabelledPeople(text);
   if (isTitleText(label)) return splitPeople(text, context) ?? [line];

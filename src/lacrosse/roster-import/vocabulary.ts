@@ -26,7 +26,7 @@ const POSITION_PHRASES: [RegExp, string][] = [
 const STAFF_PATTERN =
   /\b(coach(es)?|manager|trainer|staff|director|coordinator|volunteer|team (mom|dad|parent))\b|감독|코치|매니저|트레이너|스태프/i;
 const GUARDIAN_PATTERN =
-  /\b(parents?|guardians?|mother|father|mom|dad)\b|부모|보호자|어머니|아버지/i;
+  /\b(parents?|guardians?|mother|father|mom|dad)\b|학?부모|보호자|어머니|아버지/i;
 const TITLE_PATTERN =
   /\b(roster|team|lacrosse|lax|season|varsity|squad|players|exported|updated|(spring|summer|fall|autumn|winter) 20\d\d)\b|명단|로스터|라크로스|:$/i;
 const SECTION_PATTERN =
@@ -89,4 +89,10 @@ export function parseNumberCell(text: string): number | null {
     text.normalize('NFKC').trim(),
   );
   return match ? parseJerseyNumber(String(Number(match[1].replace(',', '.')))) : null;
+}
+
+/** True for a role on its own, such as "Head coach" or "어머니", as opposed to "Coach Pat". */
+export function isAdultRole(text: string): boolean {
+  const role = text.replace(/^(head|assistant|asst|team)\.? |\.$/gi, '');
+  return [STAFF_PATTERN, GUARDIAN_PATTERN].some((pattern) => pattern.exec(role)?.[0] === role);
 }

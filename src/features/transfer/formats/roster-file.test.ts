@@ -48,6 +48,7 @@ test.each([
     CLEAN_CSV.replaceAll('\n', lineEnd),
   ]),
   ['title rows', `Herons, spring 2027\nPlayers\n\n${CLEAN_CSV.replaceAll(',', ';')}`],
+  ['a title that starts with a header word', `Name,Herons\nAge group,14\n${CLEAN_CSV}`],
   ['UTF-16', Buffer.from(`\uFEFF${CLEAN_CSV}`, 'utf16le')],
   [
     'separate name columns',
