@@ -45,5 +45,6 @@ export function PersistentSheet({
 }
 
 const styles = StyleSheet.create({
-  hidden: { opacity: 0, transform: [{ translateY: '-100%' }] },
+  // Android hit-tests transparent views, so the panel must not overflow back onto the screen.
+  hidden: { opacity: 0, overflow: 'hidden', transform: [{ translateY: '-100%' }] },
 });
