@@ -73,7 +73,7 @@ export function useGameLogWriter(gameId: string): GameLogWriter {
   const writeChange = (session: Session, buildChange: ChangeBuilder): Promise<LogWriteResult> =>
     writeLogChange(session, gameId, buildChange);
   const write = useWrite(['results'], writeChange, 'append');
-  // The next Undo selects the same entry as a failed one, so it supersedes that attempt.
+  // A failed Undo leaves its entry on the stack, so the next Undo can supersede its retry.
   const writeUndo = useWrite(['results'], writeChange, 'autosave');
 
   function publishLog(log: MatchEvent[]): void {

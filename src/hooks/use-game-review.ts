@@ -10,6 +10,7 @@ import {
   type GameReview,
 } from '@/db/appearances';
 import type { Appearance } from '@/lacrosse/game';
+import { normalizeFreeText } from '@/lacrosse/names';
 
 import { useDatabaseQuery } from './use-database';
 import { usePatchGameRecord } from './use-games';
@@ -41,7 +42,10 @@ export function useAutosaveGameNotes(gameId: string): (notes: string) => void {
     'autosave',
   );
   const storeNotes = useLatestCallback((notes: string) => {
-    patchRecord((record) => ({ ...record, game: { ...record.game, notes: notes.trim() } }));
+    patchRecord((record) => ({
+      ...record,
+      game: { ...record.game, notes: normalizeFreeText(notes) },
+    }));
     write(notes);
   });
   const [scheduleStore] = useState(() => debounce(storeNotes, NOTES_DEBOUNCE_MS));

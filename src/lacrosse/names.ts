@@ -15,12 +15,20 @@ export function parseName(name: string): string {
   return normalizeText(name);
 }
 
-/** Returns optional free text trimmed and in NFC, or throws if it exceeds `maxLength`. */
+/** Unlike `normalizeText`, keeps line breaks. */
+export function normalizeFreeText(text: string): string {
+  return text.normalize('NFC').trim();
+}
+
+export function exceedsLength(text: string, maxLength: number): boolean {
+  return countCodePoints(normalizeFreeText(text)) > maxLength;
+}
+
+/** Returns the normalised `text`, or throws if it exceeds `maxLength`. */
 export function parseOptionalText(text: string, maxLength: number): string {
-  const normalized = text.normalize('NFC').trim();
-  if (countCodePoints(normalized) > maxLength)
+  if (exceedsLength(text, maxLength))
     throw new RuleViolationError('textTooLong', { limit: maxLength });
-  return normalized;
+  return normalizeFreeText(text);
 }
 
 /** Returns the first word of `name`, or all of it if that word is only an initial or a syllable. */

@@ -1,5 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
+
+import { useLazyModule } from '@/hooks/use-lazy-module';
 
 type LazyFeatures = typeof import('./lazy-features');
 
@@ -15,13 +16,8 @@ export function createLazyComponent(
   renderContent: (features: LazyFeatures) => ReactElement,
 ): ComponentType {
   return function LazyComponent(): ReactNode {
-    const { data: features } = useQuery({
-      queryKey: ['lazy-features'],
-      queryFn: loadFeatures,
-      gcTime: Infinity,
-      structuralSharing: false,
-      throwOnError: true,
-    });
+    const { data: features, error } = useLazyModule('features', loadFeatures);
+    if (error) throw error;
     return features && renderContent(features);
   };
 }

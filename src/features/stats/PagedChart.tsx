@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BarChartPropsType, LineChartPropsType } from 'react-native-gifted-charts';
@@ -10,6 +9,7 @@ import { SPACE } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { useTranslator } from '@/hooks/use-language';
 import { useLayoutSize } from '@/hooks/use-layout-size';
+import { useLazyModule } from '@/hooks/use-lazy-module';
 import { useColors } from '@/hooks/use-theme';
 import { formatDate } from '@/i18n/date-labels';
 import type { GameHeading } from '@/lacrosse/season';
@@ -53,11 +53,7 @@ export function PagedChart<Game extends GameHeading>({
   const colors = useColors();
   const [size, measureProps] = useLayoutSize();
   const [pagesBack, setPagesBack] = useState(0);
-  const { data: library } = useQuery({
-    queryKey: ['chart-library'],
-    queryFn: loadChartLibrary,
-    structuralSharing: false,
-  });
+  const { data: library } = useLazyModule('charts', loadChartLibrary);
 
   const lastPage = Math.ceil(games.length / GAMES_PER_PAGE) - 1;
   const page = Math.min(pagesBack, lastPage);

@@ -1,6 +1,6 @@
 import { MAX_NOTES_LENGTH } from '@/constants/limits';
-import { countCodePoints } from '@/lib/text';
 
+import { exceedsLength } from '../names';
 import type { Player } from '../roster';
 import { listRecordedPlayerIds } from './on-field';
 import type { Appearance, Game, MatchEvent } from './types';
@@ -20,5 +20,5 @@ export function listAppearedPlayers(
 }
 
 export function exceedsNotesLimit(notes: string): boolean {
-  return countCodePoints(notes.normalize('NFC').trim()) > MAX_NOTES_LENGTH;
+  return exceedsLength(notes, MAX_NOTES_LENGTH);
 }
