@@ -1,28 +1,21 @@
-import { range, sumBy } from 'es-toolkit/math';
-import fc from 'fast-check';
+import { range } from 'es-toolkit/math';
 
 import {
   applyClockCommand,
-  buildBoxScore,
-  buildLastBatchRemoval,
-  countScore,
   countScoreByPeriod,
   createFullAttendance,
   dropUndoneEntries,
-  EVENT_KINDS,
-  pushUndoEntry,
   readClock,
-  tallyLog,
 } from '@/lacrosse/game';
-import { changeEventKind, listAssistableGoals } from '@/lacrosse/game/event-drafts';
 import { listAssignedIds, listBuiltInFormations } from '@/lacrosse/lineup';
 import { MINUTE_MS } from '@/lib/dates';
-import { buildEvent, buildGame, matchViolation } from '@test/support/builders';
+import { buildEvent, matchViolation } from '@test/support/builders';
 import {
   addGame,
   addResult,
   buildContext,
   fillLineup,
+  openLiveGame,
   openTestDatabase,
   saveEvents,
 } from '@test/support/database';
@@ -38,22 +31,12 @@ import {
   saveClockCheckpoint,
   saveLiveClock,
   setStartingLineup,
-  startGame,
   startUnscheduledGame,
   updateClock,
 } from './games';
 import { saveLineup, saveWorkingLineup } from './lineups';
 import { readLog, writeLogChange } from './match-events';
-import { readSeasonStats } from './stats';
 import { setTeamMode, updateTeam } from './teams';
-
-async function openLiveGame() {
-  const { run } = await openTestDatabase();
-  await fillLineup(run);
-  await addGame(run, 'game');
-  await run(startGame, 'team', 'game');
-  return run;
-}
 
 /** The clock has been running since the epoch time 0. */
 async function openRunningGame() {
@@ -303,91 +286,4 @@ test('lowering a score removes goals without a scorer first', async () => {
   await saveEvents(run, 'game', { ...lastGoal, playerId: 'p7' });
   await run(enterFinalScore, 'team', 'game', { ourScore: 1, theirScore: 0 }, buildContext());
   expect(await run(readLog, 'game')).toMatchObject([{ playerId: 'p7' }]);
-});
-
-describe('after any records, edits, deletions and undos', () => {
-  const operation = fc.record({
-    type: fc.constantFrom('record', 'record', 'record', 'edit', 'delete', 'undo'),
-    kind: fc.oneof(fc.constantFrom('goal', 'assist'), fc.constantFrom(...EVENT_KINDS)),
-    playerId: fc.constantFrom(null, 'p1', 'p7', 'p9'),
-    period: fc.integer({ min: 1, max: 5 }),
-    targetIndex: fc.nat(),
-  });
-  const operations = fc.array(operation, { minLength: 10, maxLength: 30 });
-
-  function buildChange(log, { type, kind, playerId, period, targetIndex }, newId) {
-    const target = log[targetIndex % log.length];
-    if (type === 'delete') return { saved: [], removedIds: target ? [target.id] : [] };
-    const base = (type === 'edit' && target) || buildEvent(newId, kind);
-    const goalId = listAssistableGoals(log, base.id).at(-1)?.id ?? null;
-    return {
-      saved: [changeEventKind({ ...base, playerId, period, goalId }, kind, buildGame())],
-      removedIds: [],
-    };
-  }
-
-  /** Returns the remaining undo stack. A change that breaks an assist rule is skipped. */
-  async function applyOperations(run, entries) {
-    let stack = [];
-    for (const [index, entry] of entries.entries()) {
-      if (entry.type === 'undo') {
-        await run(
-          writeLogChange,
-          'game',
-          (log) => stack.pop()?.inverse ?? buildLastBatchRemoval(log),
-        );
-        continue;
-      }
-      const change = buildChange(await run(readLog, 'game'), entry, `e${index}`);
-      try {
-        stack = pushUndoEntry(
-          stack,
-          change,
-          (await run(writeLogChange, 'game', () => change)).inverse,
-        );
-      } catch (error) {
-        expect(error.code).toMatch(/^assist/);
-      }
-    }
-    return stack;
-  }
-
-  function assertForOperations(checkState) {
-    return fc.assert(
-      fc.asyncProperty(operations, async (entries) => {
-        const run = await openLiveGame();
-        await checkState(run, await applyOperations(run, entries));
-      }),
-      { numRuns: 25 },
-    );
-  }
-
-  test('the score, the log and the season totals agree', () =>
-    assertForOperations(async (run) => {
-      await run(endGame, 'game', buildContext());
-      const log = await run(readLog, 'game');
-      const stats = await run(readSeasonStats, { teamId: 'team', seasonId: null });
-      expect(stats.results).toMatchObject([countScore(log)]);
-      expect(stats.boxScore).toEqual(buildBoxScore(tallyLog(log)));
-    }));
-
-  test('the scorebook identities hold, the Team row included', () =>
-    assertForOperations(async (run) => {
-      const { game, log } = await run(readGameRecord, 'team', 'game');
-      const { byPlayer, unattributed, total } = buildBoxScore(tallyLog(log));
-      const lines = [...Object.values(byPlayer), unattributed];
-      expect(sumBy(lines, ({ goals }) => goals)).toBe(game.ourScore);
-      expect(sumBy(countScoreByPeriod(log, 1), ({ ourScore }) => ourScore)).toBe(game.ourScore);
-      expect(sumBy(lines, ({ goalsAllowed }) => goalsAllowed)).toBe(game.theirScore);
-      expect(total.assists).toBeLessThanOrEqual(total.goals);
-      expect(
-        lines.filter(({ goals, shotsOnGoal, shots }) => goals > shotsOnGoal || shotsOnGoal > shots),
-      ).toEqual([]);
-    }));
-
-  test('undoing everything empties the log', () =>
-    assertForOperations(async (run, stack) => {
-      for (const { inverse } of stack.reverse()) await run(writeLogChange, 'game', () => inverse);
-      expect(await run(readLog, 'game')).toEqual([]);
-    }));
 });

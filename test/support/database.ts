@@ -5,7 +5,7 @@ import { saveAttendance } from '@/db/attendance';
 import { saveBoard, saveBoardDraft } from '@/db/boards';
 import { createEvent } from '@/db/events';
 import { readGameRecord } from '@/db/game-records';
-import { enterFinalScore } from '@/db/games';
+import { enterFinalScore, startGame } from '@/db/games';
 import { saveLineup, saveWorkingLineup } from '@/db/lineups';
 import { writeLogChange } from '@/db/match-events';
 import { openDatabase } from '@/db/open';
@@ -77,6 +77,15 @@ export async function addResult(run, id, ourScore, theirScore, options = {}) {
     { ourScore, theirScore },
     buildContext(),
   );
+}
+
+/** Returns the `run` of a database in which the game `game` is live. */
+export async function openLiveGame() {
+  const { run } = await openTestDatabase();
+  await fillLineup(run);
+  await addGame(run, 'game');
+  await run(startGame, 'team', 'game');
+  return run;
 }
 
 export function saveEvents(run, gameId, ...events) {
