@@ -31,6 +31,8 @@ interface BoxScoreTablesProps {
   mode: Mode;
   /** Adds a column of games played. */
   gameCountByPlayer?: Partial<Record<string, number>>;
+  /** See `StatTable`. */
+  isProgressive?: boolean;
 }
 
 function hasGoalieStats(line: StatLine): boolean {
@@ -43,6 +45,7 @@ export function BoxScoreTables({
   players,
   mode,
   gameCountByPlayer,
+  isProgressive,
 }: BoxScoreTablesProps): ReactElement {
   const t = useTranslator();
   const isPhone = useWindowDimensions().width < MAX_CONTENT_WIDTH;
@@ -120,7 +123,7 @@ export function BoxScoreTables({
         </AppText>
       )}
       {tables.map((table, index) => (
-        <StatTable key={index} {...table} />
+        <StatTable key={index} {...table} isProgressive={isProgressive} />
       ))}
       <AppText variant="detail" color="inkMuted">
         {tables.length === 0

@@ -32,13 +32,19 @@ const FIRST_PAINT_ROW_COUNT = 16;
 export function StatTable({
   columns,
   rows,
+  isProgressive,
 }: {
   columns: TableColumn[];
   rows: TableRow[];
+  /** For a screen's main content: paints the first screenful, then the rest. */
+  isProgressive?: boolean;
 }): ReactElement {
   const styles = useStyles();
-  const shownColumns = useDeferredSlice(columns, FIRST_PAINT_COLUMN_COUNT);
-  const shownRows = useDeferredSlice(rows, FIRST_PAINT_ROW_COUNT);
+  const shownColumns = useDeferredSlice(
+    columns,
+    isProgressive ? FIRST_PAINT_COLUMN_COUNT : Infinity,
+  );
+  const shownRows = useDeferredSlice(rows, isProgressive ? FIRST_PAINT_ROW_COUNT : Infinity);
   const cellProps = {
     numberOfLines: 1,
     maxFontSizeMultiplier: MAX_CELL_FONT_SCALE,

@@ -16,6 +16,7 @@ export function SeasonTableScreen(): ReactElement {
     <Screen title={t('stats.playerStats')} actions={<SeasonPicker />}>
       {stats && (
         <BoxScoreTables
+          isProgressive
           boxScore={stats.boxScore}
           players={players.filter(({ id }) => stats.gameCountByPlayer[id])}
           mode={team.mode}

@@ -21,7 +21,7 @@ export function TeamTimeScreen(): ReactElement {
     >
       {games &&
         (games.length > 0 ? (
-          <TimeRows times={sumPlayingTime(games)} />
+          <TimeRows isProgressive times={sumPlayingTime(games)} />
         ) : (
           <EmptyState title={t('minutes.emptyTitle')} message={t('minutes.emptyMessage')} />
         ))}

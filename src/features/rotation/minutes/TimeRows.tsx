@@ -49,14 +49,21 @@ export function describePlayingTime(t: TFunction, time: PlayingTime): string {
 }
 
 /** One bar per player, most minutes first, divided by role. */
-export function TimeRows({ times }: { times: PlayingTime[] }): ReactElement {
+export function TimeRows({
+  times,
+  isProgressive,
+}: {
+  times: PlayingTime[];
+  /** For a screen's main content: paints the first screenful, then the rest. */
+  isProgressive?: boolean;
+}): ReactElement {
   const t = useTranslator();
   const players = useAllPlayers();
   const sorted = sortBy(
     times.filter(({ presentMs }) => presentMs > 0),
     [({ playedMs }) => -playedMs],
   );
-  const shown = useDeferredSlice(sorted, FIRST_PAINT_ROW_COUNT);
+  const shown = useDeferredSlice(sorted, isProgressive ? FIRST_PAINT_ROW_COUNT : Infinity);
   return (
     <View style={layout.stack}>
       <View style={layout.wrap}>
