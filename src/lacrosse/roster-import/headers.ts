@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, uniqBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object/omit';
 
 import { normalizeText } from '@/lib/text';
@@ -140,7 +140,7 @@ function omitParentColumns(mapping: ColumnMapping, nameHeaders: string[]): Colum
 
 export function mapHeader(headerRow: string[]): ColumnMapping {
   const cells = headerRow.slice(0, HEADER_SEARCH_COLUMNS);
-  const versions = [cells, cells.map(removeAnnotations)];
+  const versions = uniqBy([cells, cells.map(removeAnnotations)], (row) => row.join());
   const spellings = versions.map((row) => row.map(normalizeHeader));
   const nameSpellings = spellings.map((row) => row.map(normalizePlayerWord));
   const matches: ColumnMapping = {};

@@ -39,6 +39,8 @@ export function replacePersonalDetails(text: string, replacement: string): strin
 
 /** Removes contact details and birth dates from a name, with any bracketed note that holds one. */
 export function removePersonalDetails(name: string): string {
+  // Every detail contains one of these characters, and most names contain none.
+  if (!/[\d@:]/.test(name)) return name;
   return replacePersonalDetails(name, PLACEHOLDER)
     .replace(BRACKETED_PATTERN, (note) =>
       note.includes(PLACEHOLDER) || YEAR_PATTERN.test(note) ? ' ' : note,

@@ -51,10 +51,11 @@ function matchStoredPlayers(rows: SourceRow[], players: Player[]): Map<SourceRow
     for (const row of rows.filter((candidate) => !matches.has(candidate) && !candidate.exclusion)) {
       const match = unmatched.find(
         (player) =>
-          hasSameName(player, row) &&
-          (!requiresNumber || (player.number === row.number && !player.archived)),
+          (!requiresNumber || (player.number === row.number && !player.archived)) &&
+          hasSameName(player, row),
       );
-      if (match) matches.set(row, match);
+      if (!match) continue;
+      matches.set(row, match);
       unmatched = unmatched.filter((player) => player !== match);
     }
   }

@@ -30,20 +30,23 @@ const GUARDIAN_SUFFIX_PATTERN =
 const PLAYERS_HEADING_PATTERN = /^(players|선수):?$/i;
 const AFFIRMATIVE_PATTERN = /^(y|yes|true|1|x|예)$/i;
 
-function readName(table: RosterTable, readCell: (field: RosterField) => string): ParsedName {
+function readName(
+  table: RosterTable,
+  isVerbatim: boolean,
+  readCell: (field: RosterField) => string,
+): ParsedName {
   const text = readCell('name');
   const isTypedList = table.header.length <= 1 && table.mapping.number === undefined;
-  if (text && (isTypedList || /^#\d/.test(text)) && !hasVerbatimNames(table))
-    return parseTypedLine(text);
-  const fullName = hasVerbatimNames(table) ? unescapeFormula(text) : cleanName(text);
+  if (text && (isTypedList || /^#\d/.test(text)) && !isVerbatim) return parseTypedLine(text);
+  const fullName = isVerbatim ? unescapeFormula(text) : cleanName(text);
   const name =
     fullName || joinNameParts(cleanName(readCell('firstName')), cleanName(readCell('lastName')));
   return { name, number: null, positions: [] };
 }
 
-function readRow(table: RosterTable, cells: string[]): SourceRow {
+function readRow(table: RosterTable, isVerbatim: boolean, cells: string[]): SourceRow {
   const readCell = (field: RosterField): string => cells[table.mapping[field] ?? -1] ?? '';
-  const parsed = readName(table, readCell);
+  const parsed = readName(table, isVerbatim, readCell);
   const positions = uniq([
     ...parsePositions(readCell('position') || readCell('role')),
     ...parsePositions(readCell('secondPosition')),
@@ -57,9 +60,7 @@ function readRow(table: RosterTable, cells: string[]): SourceRow {
     ]).filter(([, value]) => value !== null),
   );
 
-  const identityCells = hasVerbatimNames(table)
-    ? []
-    : [...SELECTABLE_FIELDS, 'role' as const].map(readCell);
+  const identityCells = isVerbatim ? [] : [...SELECTABLE_FIELDS, 'role' as const].map(readCell);
   const isStaff =
     identityCells.some(isStaffText) || AFFIRMATIVE_PATTERN.test(readCell('nonPlayer'));
   const isTitle =
@@ -91,6 +92,7 @@ function excludeIfTitle(row: SourceRow): SourceRow {
 
 /** A heading such as "Defense" or "Coaches" applies to the rows beneath it. */
 export function readRosterRows(table: RosterTable): SourceRow[] {
+  const isVerbatim = hasVerbatimNames(table);
   let rows: SourceRow[] = [];
   let heading = '';
   for (const cells of table.rows) {
@@ -102,7 +104,7 @@ export function readRosterRows(table: RosterTable): SourceRow[] {
       heading = nextHeading;
       continue;
     }
-    const row = readRow(table, cells);
+    const row = readRow(table, isVerbatim, cells);
     rows.push({
       ...row,
       positions: row.positions.length > 0 ? row.positions : parsePositions(heading),

@@ -26,8 +26,8 @@ function isNextHeader(row: string[], { header, mapping }: RosterTable): boolean 
   const cells = row.filter(Boolean);
   const repeatsLabels = intersection(cells, header).length > 1;
   const hasLabelAsName =
-    Object.keys(mapHeader([readNameCell(row, mapping)])).length > 0 &&
-    cells.every((cell) => parseNumberCell(cell) === null);
+    cells.every((cell) => parseNumberCell(cell) === null) &&
+    Object.keys(mapHeader([readNameCell(row, mapping)])).length > 0;
   return cells.length > 1 && (repeatsLabels || hasLabelAsName) && hasNameColumn(mapHeader(row));
 }
 

@@ -60,7 +60,9 @@ function isListOfPeople(rows: string[][], delimiter: string): boolean {
 /** Prefers the delimiter that yields the best header, since title rows mislead a statistical guess. */
 function chooseDelimiter(lines: string[]): string | null {
   const sample = lines.slice(0, HEADER_SEARCH_ROWS).join('\n');
-  const candidates = DELIMITERS.map((delimiter) => {
+  const presentDelimiters = DELIMITERS.filter((delimiter) => sample.includes(delimiter));
+  if (presentDelimiters.length === 0) return null;
+  const candidates = presentDelimiters.map((delimiter) => {
     const rows = parse<string[]>(sample, { delimiter, newline: '\n' }).data;
     const header = findHeader(rows);
     return {

@@ -29,6 +29,8 @@ import { ImportRow } from '../ImportRow';
 import { ColumnsPage } from './ColumnsPage';
 import { RosterRowPage } from './RosterRowPage';
 
+const FIRST_PAINT_ROW_COUNT = 7;
+
 export function RosterPreview({
   table,
   onRestart,
@@ -98,6 +100,7 @@ export function RosterPreview({
     >
       <FlatList
         data={rows}
+        initialNumToRender={FIRST_PAINT_ROW_COUNT}
         contentContainerStyle={layout.listContent}
         ListHeaderComponent={
           <>
