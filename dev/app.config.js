@@ -11,6 +11,6 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   ios,
-  web: { output: 'single', favicon: '../assets/images/icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/images/icon.png') },
   experiments: { reactCompiler: expo.experiments.reactCompiler },
 };
