@@ -10,6 +10,7 @@ import {
   EMPTY_STAT_LINE,
   formatStat,
   getStatLine,
+  hasGoalieStats,
   listGoalieColumns,
   listPlayerColumns,
   type BoxScore,
@@ -33,10 +34,6 @@ interface BoxScoreTablesProps {
   gameCountByPlayer?: Partial<Record<string, number>>;
   /** See `StatTable`. */
   isProgressive?: boolean;
-}
-
-function hasGoalieStats(line: StatLine): boolean {
-  return line.saves + line.goalsAllowed > 0;
 }
 
 /** The player and goalie tables of a game or a season, with a key to their abbreviations. */

@@ -70,8 +70,7 @@ export function useBoardEditor(stored: BoardDraft | null): BoardEditor {
     const play = applyBoardAction(history.present, action, draft);
     if (play.items.length > MAX_BOARD_ITEMS)
       showViolation(new RuleViolationError('boardFull', { limit: MAX_BOARD_ITEMS }));
-    else if (play !== history.present)
-      commitHistory(pushSnapshot(history, { ...history.present, ...play }), draft);
+    else commitHistory(pushSnapshot(history, play), draft);
   }
 
   function openBoard(content: BoardContent | null, boardId?: string): void {

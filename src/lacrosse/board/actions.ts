@@ -125,9 +125,13 @@ export function isPlayEmpty({ items, captions }: Play): boolean {
   return items.length === 0 && captions.length === 1 && captions[0] === '';
 }
 
-/** Returns `play` itself if `action` changes nothing. */
-export function applyBoardAction(play: Play, action: BoardAction, variant: Variant): Play {
+/** Returns `play` itself if `action` changes nothing. Its other fields are kept. */
+export function applyBoardAction<Content extends Play>(
+  play: Content,
+  action: BoardAction,
+  variant: Variant,
+): Content {
   const result = reduceAction(play, action);
 
-  return result === play ? play : resolveMotion(result, variant).play;
+  return result === play ? play : { ...play, ...resolveMotion(result, variant).play };
 }

@@ -96,10 +96,14 @@ export function listGoalieColumns(total: StatLine): StatColumn[] {
   return total.goalsAllowed > 0 ? ['goalsAllowed'] : [];
 }
 
+export function hasGoalieStats(line: StatLine): boolean {
+  return line.saves + line.goalsAllowed > 0;
+}
+
 /** Lists the columns that the tables of `boxScore` show for one player. */
 export function listColumnsForPlayer(boxScore: BoxScore, playerId: string): StatColumn[] {
-  const { saves, goalsAllowed } = getStatLine(boxScore, playerId);
-  const goalieColumns = saves + goalsAllowed > 0 ? listGoalieColumns(boxScore.total) : [];
+  const line = getStatLine(boxScore, playerId);
+  const goalieColumns = hasGoalieStats(line) ? listGoalieColumns(boxScore.total) : [];
   return [...listPlayerColumns(boxScore.total), ...goalieColumns];
 }
 
