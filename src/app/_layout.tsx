@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AppProviders, ScreenErrorBoundary } from '@/features/shell';
+import { AppProviders, StackScene } from '@/features/shell';
 import { useTeamList } from '@/hooks/use-teams';
 
 export { RootErrorBoundary as ErrorBoundary } from '@/features/shell';
@@ -49,7 +49,7 @@ function RootStack(): ReactElement {
   return (
     <Stack
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      screenLayout={({ children }) => <StackScene>{children}</StackScene>}
     >
       <Stack.Protected guard={hasTeam}>
         {DETAIL_ROUTES.map((name) => (

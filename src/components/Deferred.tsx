@@ -1,6 +1,8 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-/** Renders `children` after the first paint, in the background. For content below the fold. */
+import { useHasPainted } from '@/hooks/use-first-paint';
+
+/** Renders `children` after the first paint, in the background. */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children;
+  return useHasPainted() && children;
 }

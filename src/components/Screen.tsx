@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '@/constants/layout';
+import { ScenePaintedContext } from '@/hooks/use-first-paint';
 import { useNotices } from '@/hooks/use-notices';
 import { createThemedStyles } from '@/hooks/use-theme';
 
@@ -29,6 +30,37 @@ function ScreenNotices(): ReactNode {
   return isTopmost && <NoticeHost edge="bottom" />;
 }
 
+function ScreenBody({ body, children }: Pick<ScreenProps, 'body' | 'children'>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: styles.scrollContent,
+    tabIndex: 0,
+    children,
+  } as const;
+
+  if (body === 'form')
+    return (
+      <>
+        <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollProps} />
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          pointerEvents="box-none"
+          style={StyleSheet.absoluteFill}
+        >
+          <ScreenNotices />
+        </KeyboardStickyView>
+      </>
+    );
+  return (
+    <>
+      {body === 'scroll' ? <ScrollView {...scrollProps} /> : children}
+      <ScreenNotices />
+    </>
+  );
+}
+
 /** The three zones of every screen: header, body, and a dock of actions under the thumb. */
 export function Screen({
   body = 'scroll',
@@ -39,15 +71,8 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isForm = body === 'form';
-  const scrollProps = {
-    keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: styles.scrollContent,
-    tabIndex: 0,
-    children,
-  } as const;
+  const showsBody = use(ScenePaintedContext) || header.isTab;
   const dockView = dock ? <View style={styles.dock}>{dock}</View> : null;
-  const keyboardOffset = { opened: insets.bottom };
 
   return (
     <View
@@ -60,23 +85,10 @@ export function Screen({
         <ScreenHeader {...header} />
         {banner}
         <View style={layout.fill}>
-          {body === 'fixed' && children}
-          {body === 'scroll' && <ScrollView {...scrollProps} />}
-          {isForm && <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollProps} />}
-          {isForm ? (
-            <KeyboardStickyView
-              offset={keyboardOffset}
-              pointerEvents="box-none"
-              style={StyleSheet.absoluteFill}
-            >
-              <ScreenNotices />
-            </KeyboardStickyView>
-          ) : (
-            <ScreenNotices />
-          )}
+          {showsBody && <ScreenBody body={body}>{children}</ScreenBody>}
         </View>
-        {isForm ? (
-          <KeyboardStickyView offset={keyboardOffset}>{dockView}</KeyboardStickyView>
+        {body === 'form' ? (
+          <KeyboardStickyView offset={{ opened: insets.bottom }}>{dockView}</KeyboardStickyView>
         ) : (
           dockView
         )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/layout';
-import { useDeferredSlice } from '@/hooks/use-deferred-slice';
+import { useDeferredSlice } from '@/hooks/use-first-paint';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';

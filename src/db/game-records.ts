@@ -7,6 +7,7 @@ import {
   getAttendance,
   isPresentAt,
   OPENING_STAMP,
+  type Appearance,
   type GameHistory,
   type Score,
 } from '@/lacrosse/game';
@@ -27,6 +28,7 @@ import type { ScheduleEvent } from '@/lacrosse/schedule';
 import { getTeamTiming } from '@/lacrosse/team';
 import { findById } from '@/lib/collections';
 
+import { listAppearances } from './appearances';
 import { listAttendance } from './attendance';
 import type { Session } from './connection';
 import { listSavedLineups, readWorkingLineup } from './lineups';
@@ -39,6 +41,7 @@ import { events, games, rotationPlans, teams } from './schema';
 export interface GameRecord extends GameHistory {
   event: ScheduleEvent;
   plan: RotationPlan | null;
+  appearances: Appearance[];
 }
 
 export interface LiveGameSummary extends Score {
@@ -133,6 +136,7 @@ export async function findGameRecord(
     ...stored,
     log: await readLog(session, gameId),
     attendance: await listAttendance(session, gameId),
+    appearances: await listAppearances(session, gameId),
   };
   if (record.game.status === 'scheduled') return projectGameStart(session, record, team);
   return { ...record, game: excludeAbsentStarters(record.game, record.attendance) };

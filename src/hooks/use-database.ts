@@ -38,7 +38,10 @@ export function useDatabase(): Database {
   return database;
 }
 
-/** Returns undefined until the first result. A screen that is not focused does not refetch. */
+/**
+ * Returns undefined until the first result. A screen that is not focused does not refetch.
+ * With no `topics`, no write refreshes the result, so it lasts only while a focused screen uses it.
+ */
 export function useDatabaseQuery<Result>(
   queryKey: QueryKey,
   topics: Topic[],
@@ -51,6 +54,7 @@ export function useDatabaseQuery<Result>(
     queryKey,
     queryFn: () => database.read(operation),
     meta: { topics },
+    gcTime: topics.length === 0 ? 0 : undefined,
     // A screen that is prerendered loads its data once.
     subscribed: isFocused || !hasLoaded,
     placeholderData: keepPreviousData,

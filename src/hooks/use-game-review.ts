@@ -2,35 +2,27 @@ import { debounce } from 'es-toolkit/function/debounce';
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import {
-  listAppearances,
-  saveAppearances,
-  saveGameNotes,
-  saveGameReview,
-  type GameReview,
-} from '@/db/appearances';
+import { saveAppearances, saveGameNotes, saveGameReview, type GameReview } from '@/db/appearances';
 import type { Appearance } from '@/lacrosse/game';
 import { normalizeFreeText } from '@/lacrosse/names';
 
-import { useDatabaseQuery } from './use-database';
 import { usePatchGameRecord } from './use-games';
 import { useLeaveListener } from './use-leave-listener';
-import { useOptimisticWrite, useWrite, type Write } from './use-write';
+import { useWrite, type Write } from './use-write';
 
 const NOTES_DEBOUNCE_MS = 400;
 
-export function useAppearances(gameId: string): Appearance[] | undefined {
-  return useDatabaseQuery(['appearances', gameId], ['games', 'events'], (session) =>
-    listAppearances(session, gameId),
-  );
-}
-
 export function useAutosaveAppearances(gameId: string): (appearances: Appearance[]) => void {
-  return useOptimisticWrite<Appearance[]>(
-    ['appearances', gameId],
-    'results',
+  const patchRecord = usePatchGameRecord(gameId);
+  const write = useWrite<Appearance[]>(
+    ['results'],
     (session, appearances) => saveAppearances(session, gameId, appearances),
+    'autosave',
   );
+  return (appearances) => {
+    patchRecord((record) => ({ ...record, appearances }));
+    write(appearances);
+  };
 }
 
 /** Stores the latest `notes` after a pause in typing, or at once on leaving the screen or the app. */

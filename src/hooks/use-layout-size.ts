@@ -20,11 +20,10 @@ export function useLayoutSize(): [Size | null, MeasuredViewProps] {
         current?.width === width && current.height === height ? current : { width, height },
       );
   });
-  // On a phone this is synchronous, so the content is in the first frame. `onLayout` comes later.
-  useLayoutEffect(
-    () => ref.current?.measure((_x, _y, width, height) => updateSize({ width, height })),
-    [updateSize],
-  );
+  // Synchronous, so the content is in the first frame. `onLayout` comes later.
+  useLayoutEffect(() => {
+    if (ref.current) updateSize(ref.current.getBoundingClientRect());
+  }, [updateSize]);
 
   return [size, { ref, onLayout: ({ nativeEvent }) => updateSize(nativeEvent.layout) }];
 }

@@ -2,6 +2,7 @@ import { listPlayingTime, readAttendanceSummary, readSeasonDebt } from '@/db/pla
 import { recordPlayedAsPlanned, saveRotationPlan } from '@/db/rotation-plans';
 import type { Player } from '@/lacrosse/roster';
 import type { PlanContext, RotationPlan } from '@/lacrosse/rotation';
+import type { ScheduleEvent } from '@/lacrosse/schedule';
 import type { AttendanceSummary, GamePlayingTime } from '@/lacrosse/season';
 
 import { useDatabaseQuery } from './use-database';
@@ -11,12 +12,16 @@ import { useSeasonScope } from './use-stats';
 import { useTeam } from './use-teams';
 import { useWrite, type Write } from './use-write';
 
-export function usePlanContext({ game, event, attendance }: GameRecord): PlanContext | undefined {
-  const players = useRoster();
-  // Omits the `results` topic, which would recompute the season after every live event.
-  const seasonDebt = useDatabaseQuery(['season-debt', event.id], ['games', 'events'], (session) =>
+/** Has no topics: it replays a whole season, which the screens of one game do not change. */
+export function useSeasonDebt(event: ScheduleEvent): PlanContext['seasonDebt'] | undefined {
+  return useDatabaseQuery(['season-debt', event.seasonId], [], (session) =>
     readSeasonDebt(session, event),
   );
+}
+
+export function usePlanContext({ game, event, attendance }: GameRecord): PlanContext | undefined {
+  const players = useRoster();
+  const seasonDebt = useSeasonDebt(event);
   return seasonDebt && { game, players, attendance, seasonDebt };
 }
 

@@ -8,9 +8,12 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 
-// The Android date and time dialogs require their native modules on import.
-const { NativeModules } = require('react-native');
+const { NativeModules, View } = require('react-native');
 
+// The preset's View mock has only the legacy measuring methods.
+View.prototype.getBoundingClientRect = () => ({ width: 360, height: 460 });
+
+// The Android date and time dialogs require their native modules on import.
 for (const name of [
   'RNCDatePicker',
   'RNCTimePicker',

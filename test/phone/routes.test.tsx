@@ -52,16 +52,8 @@ function renderApp(openConnection, initialUrl = '/') {
   });
 }
 
-/** There is no layout engine here, so a field is given its size by a layout event. */
 function waitForElement(testId) {
-  return waitFor(
-    () => {
-      for (const area of screen.queryAllByTestId('field-area'))
-        fireEvent(area, 'layout', { nativeEvent: { layout: { width: 360, height: 460 } } });
-      return screen.getByTestId(testId);
-    },
-    { timeout: 30_000 },
-  );
+  return screen.findByTestId(testId, {}, { timeout: 30_000 });
 }
 
 async function openPopulatedConnection() {

@@ -12,6 +12,7 @@ import type { OutgoingFile } from '@/services';
 
 import { Button } from '../Button';
 import { Callout } from '../Callout';
+import { Deferred } from '../Deferred';
 import { layout } from '../layout-styles';
 import { SegmentedControl } from '../SegmentedControl';
 import { SheetPage } from '../sheet';
@@ -105,9 +106,11 @@ export function ExportPage({ title, fileTitle, kind, renderImage }: ExportPagePr
           aria-label={t('export.preview')}
           style={[layout.center, { height: previewHeight }]}
         >
-          <View aria-hidden style={styles.preview}>
-            {renderImage(previewSize)}
-          </View>
+          <Deferred>
+            <View aria-hidden style={styles.preview}>
+              {renderImage(previewSize)}
+            </View>
+          </Deferred>
         </View>
         {kind === 'poster' && (
           <SegmentedControl

@@ -9,6 +9,7 @@ import { registerOpenSheet } from '@/hooks/use-notices';
 import { useSlideUpStyle } from '@/hooks/use-slide-up-style';
 import { createThemedStyles } from '@/hooks/use-theme';
 
+import { Deferred } from '../Deferred';
 import { NoticeHost } from '../NoticeHost';
 
 export const SheetContext = createContext({ titleId: '', closeSheet: (): void => undefined });
@@ -22,6 +23,23 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+function SlidingPanel({
+  isOpen,
+  children,
+}: {
+  isOpen: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const slideStyle = useSlideUpStyle(isOpen);
+  return (
+    <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
 /** The scrim and the panel of a sheet. `titleId` is the id that the page gives its title. */
 export function SheetPanel({
   isOpen,
@@ -31,7 +49,6 @@ export function SheetPanel({
 }: SheetProps & { isOpen: boolean; titleId: string }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const slideStyle = useSlideUpStyle(isOpen);
   const closeSheet = useLatestCallback(onClose);
   useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
 
@@ -45,9 +62,12 @@ export function SheetPanel({
         style={styles.scrim}
       />
       <View style={[styles.frame, { marginTop: insets.top }]}>
-        <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}>
-          <SheetContext value={{ titleId, closeSheet }}>{children}</SheetContext>
-        </Animated.View>
+        {/* The scrim paints first, and the page renders while the native modal is presented. */}
+        <Deferred>
+          <SlidingPanel isOpen={isOpen}>
+            <SheetContext value={{ titleId, closeSheet }}>{children}</SheetContext>
+          </SlidingPanel>
+        </Deferred>
         {isOpen && <NoticeHost edge="top" />}
       </View>
     </>

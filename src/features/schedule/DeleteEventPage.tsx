@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { ConfirmPage } from '@/components/sheet';
-import { useAppearances } from '@/hooks/use-game-review';
 import { useGameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { getEventTitle } from '@/i18n/labels';
@@ -21,7 +20,7 @@ export function DeleteEventPage({
 }: DeleteEventPageProps): ReactElement {
   const t = useTranslator();
   const record = useGameRecord(event.id);
-  const ratingCount = useAppearances(event.id)?.filter(({ rating }) => rating !== null).length ?? 0;
+  const ratingCount = record?.appearances.filter(({ rating }) => rating !== null).length ?? 0;
   const message =
     record && isPlayed(event)
       ? t('schedule.deleteGameMessage', {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Badge, RESULT_TONES } from '@/components/Badge';
 import { Row } from '@/components/Row';
+import { useGameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { formatStartTime } from '@/i18n/date-labels';
 import { getEventTitle } from '@/i18n/labels';
@@ -28,21 +29,30 @@ function getStatusBadge(
   );
 }
 
+/** Loads a listed game's record, so that its screen opens without waiting for the database. */
+function GamePrefetch({ gameId }: { gameId: string }): null {
+  useGameRecord(gameId);
+  return null;
+}
+
 export function EventRow({ event }: { event: ScheduleEntry }): ReactElement {
   const t = useTranslator();
   const isGame = event.type === 'game';
   return (
-    <Row
-      icon={isGame ? 'trophy-outline' : 'barbell-outline'}
-      title={getEventTitle(t, event)}
-      subtitle={joinDetails(
-        formatStartTime(t, event.startAt),
-        event.location,
-        isGame && event.scrimmage && t('schedule.scrimmage'),
-      )}
-      trailing={getStatusBadge(t, event)}
-      onPress={() => router.navigate(isGame ? `/game/${event.id}` : `/event/${event.id}`)}
-      testID="event-row"
-    />
+    <>
+      <Row
+        icon={isGame ? 'trophy-outline' : 'barbell-outline'}
+        title={getEventTitle(t, event)}
+        subtitle={joinDetails(
+          formatStartTime(t, event.startAt),
+          event.location,
+          isGame && event.scrimmage && t('schedule.scrimmage'),
+        )}
+        trailing={getStatusBadge(t, event)}
+        onPress={() => router.navigate(isGame ? `/game/${event.id}` : `/event/${event.id}`)}
+        testID="event-row"
+      />
+      {isGame && <GamePrefetch gameId={event.id} />}
+    </>
   );
 }

@@ -1,4 +1,5 @@
 export { AppProviders } from './AppProviders';
-export { RootErrorBoundary, ScreenErrorBoundary } from './ScreenErrorBoundary';
+export { RootErrorBoundary } from './ScreenErrorBoundary';
+export { StackScene } from './StackScene';
 export { TAB_ROUTES, TabBar } from './TabBar';
 export { TabScene } from './TabScene';

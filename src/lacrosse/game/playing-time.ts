@@ -65,7 +65,8 @@ export function measurePlayingTime(
   for (const event of log) {
     const stamp = event.slotKey === null ? null : getEventStamp(event);
     if (!stamp) continue;
-    creditUntil(Math.min(convertToGameMs(game, stamp), endMs));
+    const timeMs = Math.min(convertToGameMs(game, stamp), endMs);
+    if (timeMs !== cursorMs) creditUntil(timeMs);
     onField = applySubstitution(onField, event);
   }
   creditUntil(endMs);

@@ -95,10 +95,11 @@ export function GameScreen({ record, playingTimeCard }: GameScreenProps): ReactE
               />
             )}
           </ResultCard>
-          <Deferred>
+          {/* The key defers the cards again when the coach returns from a finished game. */}
+          <Deferred key={game.status}>
             <BoxScoreCard record={record} />
             {playingTimeCard}
-            <ReviewCard game={game} />
+            <ReviewCard record={record} />
             <LogCard record={record} />
           </Deferred>
         </>

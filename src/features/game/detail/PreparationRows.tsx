@@ -9,6 +9,7 @@ import { useSetStartingLineup, type GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { useSavedLineups } from '@/hooks/use-lineups';
 import { useRoster } from '@/hooks/use-players';
+import { useSeasonDebt } from '@/hooks/use-rotation';
 import { describeTiming } from '@/i18n/labels';
 import { isSameVariant } from '@/lacrosse/formats';
 import { listAssignedIds } from '@/lacrosse/lineup';
@@ -26,6 +27,8 @@ export function PreparationRows({ record }: { record: GameRecord }): ReactElemen
     isSameVariant(formation, game),
   );
   const setStartingLineup = useSetStartingLineup(game.id);
+  // Prefetches for the rotation screen.
+  useSeasonDebt(record.event);
   const [page, setPage] = useState<'starters' | 'timing' | null>(null);
   const closeSheet = (): void => setPage(null);
   const savedLineup = findById(lineups, game.lineupId);

@@ -10,18 +10,11 @@ import { Chip } from '@/components/Chip';
 import { layout } from '@/components/layout-styles';
 import { Sheet } from '@/components/sheet';
 import { useGameLogWriter } from '@/hooks/use-game-log';
-import { useAppearances } from '@/hooks/use-game-review';
 import type { GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useAllPlayers } from '@/hooks/use-players';
-import {
-  buildBoxScore,
-  listAppearedPlayers,
-  tallyLog,
-  type Game,
-  type MatchEvent,
-} from '@/lacrosse/game';
+import { buildBoxScore, listAppearedPlayers, tallyLog, type MatchEvent } from '@/lacrosse/game';
 import { formatPlayer } from '@/lacrosse/roster';
 
 import { EventEditorPage } from '../log/EventEditorPage';
@@ -29,12 +22,14 @@ import { LogEntry } from '../log/LogList';
 
 const RECENT_EVENT_COUNT = 5;
 
-export function BoxScoreCard({ record: { game, log } }: { record: GameRecord }): ReactNode {
+export function BoxScoreCard({
+  record: { game, log, appearances },
+}: {
+  record: GameRecord;
+}): ReactNode {
   const t = useTranslator();
   const players = useAllPlayers();
-  const appearances = useAppearances(game.id);
-  if (!appearances || log.every(({ period, playerId }) => period === null && playerId === null))
-    return null;
+  if (log.every(({ period, playerId }) => period === null && playerId === null)) return null;
   return (
     <Card title={t('game.boxScore')}>
       <BoxScoreTables
@@ -46,10 +41,9 @@ export function BoxScoreCard({ record: { game, log } }: { record: GameRecord }):
   );
 }
 
-export function ReviewCard({ game }: { game: Game }): ReactNode {
+export function ReviewCard({ record: { game, appearances } }: { record: GameRecord }): ReactNode {
   const t = useTranslator();
   const players = useAllPlayers();
-  const appearances = useAppearances(game.id) ?? [];
   const rated = players.flatMap((player) => {
     const rating = appearances.find(({ playerId }) => playerId === player.id)?.rating;
     return rating ? { player, rating } : [];

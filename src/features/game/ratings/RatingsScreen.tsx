@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { Deferred } from '@/components/Deferred';
 import { layout } from '@/components/layout-styles';
-import { MissingRecordScreen } from '@/components/MissingRecordScreen';
-import { NumberCircle } from '@/components/NumberCircle';
 import { PlayerRow } from '@/components/PlayerRow';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/sheet';
@@ -15,7 +13,6 @@ import { TextField } from '@/components/TextField';
 import { MAX_NOTES_LENGTH } from '@/constants/limits';
 import { useDraft } from '@/hooks/use-draft';
 import {
-  useAppearances,
   useAutosaveAppearances,
   useAutosaveGameNotes,
   useSaveGameReview,
@@ -37,32 +34,19 @@ import { findById } from '@/lib/collections';
 import { joinDetails } from '@/lib/text';
 
 import { ModeLockNotice } from '../ModeLockNotice';
+import { RatingList } from './RatingList';
 import { RatingPad } from './RatingPad';
 
 export function RatingsScreen({ record }: { record: GameRecord }): ReactElement {
-  const appearances = useAppearances(record.game.id);
-  return appearances ? (
-    <RatingsEditor record={record} stored={appearances} />
-  ) : (
-    <MissingRecordScreen isLoading />
-  );
-}
-
-function RatingsEditor({
-  record: { game, event, log },
-  stored,
-}: {
-  record: GameRecord;
-  stored: Appearance[];
-}): ReactElement {
   const t = useTranslator();
+  const { game, event, log } = record;
   const players = useAllPlayers();
   const isLocked = useIsModeLocked(game);
   const saveReview = useSaveGameReview(game.id);
   const autosaveAppearances = useAutosaveAppearances(game.id);
   const autosaveNotes = useAutosaveGameNotes(game.id);
   const { draft, updateDraft } = useDraft(() => ({
-    appearances: stored,
+    appearances: record.appearances,
     notes: game.notes,
   }));
   // Notes over the limit are the only input that is not stored as it changes.
@@ -140,15 +124,12 @@ function RatingsEditor({
       />
       {appeared.length > 0 && (
         <RowGroup title={t('ratings.played')}>
-          {appeared.map((player) => (
-            <RatingRow
-              key={player.id}
-              player={player}
-              rating={findAppearance(player.id)?.rating ?? null}
-              isSelected={player.id === selectedId}
-              onSelect={setSelectedId}
-            />
-          ))}
+          <RatingList
+            players={appeared}
+            appearances={draft.appearances}
+            selectedId={selectedId}
+            onSelect={setSelectedId}
+          />
         </RowGroup>
       )}
       <Deferred>
@@ -170,27 +151,5 @@ function RatingsEditor({
       </Deferred>
       {discardPrompt}
     </Screen>
-  );
-}
-
-interface RatingRowProps {
-  player: Player;
-  rating: number | null;
-  isSelected: boolean;
-  onSelect: (playerId: string) => void;
-}
-
-function RatingRow({ player, rating, isSelected, onSelect }: RatingRowProps): ReactElement {
-  function selectPlayer(): void {
-    Keyboard.dismiss();
-    onSelect(player.id);
-  }
-  return (
-    <PlayerRow
-      player={player}
-      onPress={selectPlayer}
-      trailing={<NumberCircle value={rating ?? '–'} isEmphasized={isSelected} />}
-      testID={`rate-${player.number}`}
-    />
   );
 }

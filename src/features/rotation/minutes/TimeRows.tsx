@@ -10,7 +10,7 @@ import { LegendItem } from '@/components/LegendItem';
 import { Meter } from '@/components/Meter';
 import { PlayerRow } from '@/components/PlayerRow';
 import { ROLE_COLORS } from '@/constants/colors';
-import { useDeferredSlice } from '@/hooks/use-deferred-slice';
+import { useDeferredSlice } from '@/hooks/use-first-paint';
 import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { formatMinutes } from '@/i18n/labels';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
@@ -27,14 +27,23 @@ interface CellPageProps {
   game: Game;
   plan: RotationPlan;
   rows: PlanRow[];
-  row: PlanRow;
+  playerId: string;
   shift: number;
   onChange: (plan: RotationPlan) => void;
 }
 
-export function CellPage({ game, plan, rows, row, shift, onChange }: CellPageProps): ReactElement {
+export function CellPage({
+  game,
+  plan,
+  rows,
+  playerId,
+  shift,
+  onChange,
+}: CellPageProps): ReactNode {
   const t = useTranslator();
-  const cell = { player: row.player.id, shift };
+  const row = rows.find(({ player }) => player.id === playerId);
+  if (!row) return null;
+  const cell = { player: playerId, shift };
   const { role, isPinned } = row.cells[shift];
   const slotCounts = countSlotsByRole(game.slots);
   const getStateLabel = (state: Role | null): string =>

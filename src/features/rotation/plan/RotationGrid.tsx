@@ -8,7 +8,7 @@ import { layout } from '@/components/layout-styles';
 import { FIXED_COLORS, ROLE_COLORS } from '@/constants/colors';
 import { TOUCH_TARGET } from '@/constants/layout';
 import { FONT_FAMILIES } from '@/constants/typography';
-import { useDeferredSlice } from '@/hooks/use-deferred-slice';
+import { useDeferredSlice } from '@/hooks/use-first-paint';
 import { useTranslator } from '@/hooks/use-language';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatMinutes, formatStamp, getPeriodLabel } from '@/i18n/labels';

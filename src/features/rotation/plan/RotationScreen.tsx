@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -6,10 +6,10 @@ import { Callout } from '@/components/Callout';
 import { EmptyState } from '@/components/EmptyState';
 import { ExportPage } from '@/components/export';
 import { IconButton } from '@/components/IconButton';
-import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { Screen } from '@/components/Screen';
 import { Sheet, useDiscardGuard } from '@/components/sheet';
 import { useDraft } from '@/hooks/use-draft';
+import { ScenePaintedContext } from '@/hooks/use-first-paint';
 import type { GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { usePlanContext, useSaveRotationPlan } from '@/hooks/use-rotation';
@@ -32,11 +32,14 @@ import { RotationCard } from './RotationCard';
 import { RotationGrid } from './RotationGrid';
 
 export function RotationScreen({ record }: { record: GameRecord }): ReactElement {
+  const t = useTranslator();
   const context = usePlanContext(record);
-  return context ? (
+  // The editor runs the planner when it mounts, which would delay the transition.
+  const hasPainted = use(ScenePaintedContext);
+  return context && hasPainted ? (
     <RotationEditor record={record} context={context} />
   ) : (
-    <MissingRecordScreen isLoading />
+    <Screen title={t('rotation.title')} />
   );
 }
 
@@ -65,8 +68,6 @@ function RotationEditor({
   const { discardPrompt, leaveScreen } = useDiscardGuard(isEdited);
   const [page, setPage] = useState<Page | null>(null);
   const rows = buildPlanRows(context, plan);
-  const editedCell = typeof page === 'object' ? page : null;
-  const editedRow = rows.find(({ player }) => player.id === editedCell?.playerId);
 
   const replanWith = (changes: Partial<RotationOptions>): void =>
     updateDraft(createRotationPlan(context, { ...plan, ...changes }));
@@ -157,15 +158,8 @@ function RotationEditor({
               )}
             />
           )}
-          {editedCell && editedRow && (
-            <CellPage
-              game={game}
-              plan={plan}
-              rows={rows}
-              row={editedRow}
-              shift={editedCell.shift}
-              onChange={applyPins}
-            />
+          {typeof page === 'object' && (
+            <CellPage game={game} plan={plan} rows={rows} {...page} onChange={applyPins} />
           )}
         </Sheet>
       )}
