@@ -1,10 +1,11 @@
-import { countBy } from 'es-toolkit/array';
+import { compact, countBy } from 'es-toolkit/array';
 
 import { MAX_ROSTER_ROWS } from '@/constants/limits';
 import { normalizeText } from '@/lib/text';
 
 import { RuleViolationError } from '../rule-violation';
 import { MAX_CELL_LENGTH, normalizeCell } from './headers';
+import { filterCompoundNames, findNamePair, reorderName } from './name-order';
 import { canBeFamilyName, isNameSuffix, parseTypedLine, type ParsedName } from './name-text';
 import { replacePersonalDetails } from './personal-details';
 import {
@@ -118,6 +119,18 @@ function splitTypedLine(line: string, context: LineContext): string[] {
   return isTitleText(line) ? [line] : (splitPeople(line, context) ?? [line]);
 }
 
+/** Rewrites "Garcia Lopez, Ana" as "Ana Garcia Lopez". After a label, a comma separates people. */
+function reorderCompoundNames(lines: string[], entriesByLine: Entry[][]): string[] {
+  const pairs = lines.map((line, index) => {
+    const names = entriesByLine[index].map(({ name }) => name);
+    return LABELLED_LINE_PATTERN.test(line) ? null : findNamePair(line, names);
+  });
+  const compoundNames = new Set(filterCompoundNames(compact(pairs)));
+  return pairs.map((pair, index) =>
+    pair && compoundNames.has(pair) ? reorderName(lines[index], pair) : lines[index],
+  );
+}
+
 /** Refuses a list that is far over the row limit before any time is spent on splitting it. */
 function assertListSize(lines: string[]): void {
   const text = lines.join(',');
@@ -132,11 +145,13 @@ export function splitTypedLines(sourceLines: string[]): string[] {
   const lines = sourceLines.map((line) =>
     replacePersonalDetails(normalizeText(line.trim().replace(/\t/g, '; ')), ';'),
   );
-  const entryCounts = lines.map((line) => splitEntries(line, ANY_SEPARATOR_PATTERN).length);
+  const entriesByLine = lines.map((line) => splitEntries(line, ANY_SEPARATOR_PATTERN));
+  const entryCounts = entriesByLine.map((entries) => entries.length);
   const lineCountByEntryCount = countBy(entryCounts, (count) => count);
   const splitsPairs =
     entryCounts.filter((count) => count > 2).length >= (lineCountByEntryCount[2] ?? 1);
-  return lines.flatMap((line, index) =>
+  const orderedLines = splitsPairs ? lines : reorderCompoundNames(lines, entriesByLine);
+  return orderedLines.flatMap((line, index) =>
     splitTypedLine(line, {
       isRepeatedLayout: lineCountByEntryCount[entryCounts[index]] > 1,
       splitsPairs,

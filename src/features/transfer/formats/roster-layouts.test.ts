@@ -45,6 +45,8 @@ describe('pasted lists', () => {
     ['Players: Sam, Kit', ['Sam', 'Kit']],
     ['Sam, Kit, Al, Jo, Bea', ['Sam', 'Kit', 'Al', 'Jo', 'Bea']],
     ['Sam, Kit, Al\nJo, Bea', ['Sam', 'Kit', 'Al', 'Jo', 'Bea']],
+    ['Attack: Sam Lee, Kit', ['Sam Lee', 'Kit']],
+    ['Sam Lee, Kit Moss', ['Sam Lee', 'Kit Moss']],
     ['Sam,Kit,Al', ['Sam', 'Kit', 'Al']],
     ['Sam Lee, Kit and Al Bo', ['Sam Lee', 'Kit', 'Al Bo']],
     ['Sam Lee; Kit Moss; Al Bo', ['Sam Lee', 'Kit Moss', 'Al Bo']],
@@ -58,6 +60,7 @@ describe('pasted lists', () => {
   test.each([
     ['Lee, Sam, Jr.', 'Sam Lee Jr.'],
     ['Van Dyke, Mary Jo', 'Mary Jo Van Dyke'],
+    ['Garcia Lopez, Ana', 'Ana Garcia Lopez'],
     ['김, 민준', '김민준'],
     ['7 Sam Lee, attack, Boston', 'Sam Lee'],
     ['Sam Lee, new this year', 'Sam Lee'],
@@ -71,6 +74,24 @@ describe('pasted lists', () => {
       expect(describePlayers(text)).toEqual(['7 Sam Lee A', '9 Kit Moss G']);
     },
   );
+
+  test.each(['7 Garcia Lopez, Ana, attack', 'Garcia Lopez, Ana (7) A', '#7 Garcia Lopez, Ana A'])(
+    'keeps the number and position of a two-word family name in "%s"',
+    (text) => {
+      expect(describePlayers(text)).toEqual(['7 Ana Garcia Lopez A']);
+    },
+  );
+
+  test('a "Last, First" list can have two words on each side of the comma', () => {
+    expect(listNames('Lee, Sam\nGarcia Lopez, Ana Maria')).toEqual([
+      'Sam Lee',
+      'Ana Maria Garcia Lopez',
+    ]);
+  });
+
+  test('a word after each full name is not a given name', () => {
+    expect(listNames('7 Sam Lee, Boston\n9 Kit Moss, Denver')).toEqual(['Sam Lee', 'Kit Moss']);
+  });
 
   test('refuses 1,001 players on one line', () => {
     expect(() => readRosterText('Sam Lee, '.repeat(1001))).toThrow(matchViolation('tooManyRows'));
