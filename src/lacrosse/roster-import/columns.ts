@@ -11,6 +11,7 @@ import {
   type ColumnMapping,
   type HeaderRow,
 } from './headers';
+import { preferChildColumn } from './refine-mapping';
 import { mergeSections, type RosterTable } from './sections';
 import { splitTypedLines } from './typed-list';
 import { isPositionText, parseNumberCell, readSectionHeading } from './vocabulary';
@@ -66,7 +67,9 @@ function createListTable(rows: string[][], found: HeaderRow | undefined): Roster
 
 function createColumnTable(sourceRows: string[][], found: HeaderRow | undefined): RosterTable {
   const rows = sourceRows.map((row) => row.map(normalizeCell));
-  return found ? mergeSections(rows, found) : { header: [], rows, mapping: inferMapping(rows) };
+  if (!found) return { header: [], rows, mapping: inferMapping(rows) };
+  const table = mergeSections(rows, found);
+  return { ...table, mapping: preferChildColumn(table) };
 }
 
 /** Drops blank rows, rules, titles above the header and repeats of it, and maps the columns. */

@@ -11,7 +11,7 @@ const HEADER_SEARCH_COLUMNS = 500;
 /** Longer cells hold nothing that a roster needs, and are truncated before pattern matching. */
 export const MAX_CELL_LENGTH = 200;
 
-const NAME_FIELDS = ['name', 'firstName', 'lastName'] as const;
+export const NAME_FIELDS = ['name', 'firstName', 'lastName'] as const;
 /** The fields whose column the coach can change in the preview. */
 export const SELECTABLE_FIELDS = [...NAME_FIELDS, 'number', 'position'] as const;
 export type RosterField =
@@ -161,6 +161,16 @@ export function mapHeader(headerRow: string[]): ColumnMapping {
 
 export function hasNameColumn({ name, firstName, lastName }: ColumnMapping): boolean {
   return (name ?? firstName ?? lastName) !== undefined;
+}
+
+/** True if `cell` marks its column as the player's own, as "Child" and "Athlete Name" do. */
+export function isPlayerHeader(cell: string): boolean {
+  return PLAYER_WORD_PATTERN.test(normalizeHeader(cell));
+}
+
+/** True for "Child", "Player" or the like on its own, which can also head a flag or an ID. */
+export function isBarePlayerHeader(cell: string): boolean {
+  return normalizePlayerWord(normalizeHeader(removeAnnotations(cell))) === 'player';
 }
 
 export function isVerbatimNameHeader(cell: string): boolean {

@@ -124,8 +124,21 @@ describe('registration exports', () => {
     'First Name,Last Name,Child Name\nPat,Dunn,Sam Lee',
     "Name,Role,Child's First Name,Child's Last Name\nPat Dunn,Parent,Sam,Lee",
     'Name (Parent),First Name (Player),Last Name (Player)\nPat Dunn,Sam,Lee',
+    'First Name,Last Name,Child\nPat,Dunn,Sam Lee',
+    'Participant,First Name,Last Name\n"Lee, Sam",Pat,Dunn',
+    'Name,Role,Athlete\nPat Dunn,Parent,Sam Lee',
   ])('reads the child from %j', (text) => {
     expect(listNames(text)).toEqual(['Sam Lee']);
+  });
+
+  test.each([
+    ['Yes', 'No'],
+    ['P1041', 'P1042'],
+    ['Full season', 'Full season'],
+    ['', ''],
+  ])('a "Player" column of "%s" and "%s" is not the name', (first, second) => {
+    const text = `First Name,Last Name,Player\nSam,Lee,${first}\nKit,Moss,${second}`;
+    expect(listNames(text)).toEqual(['Sam Lee', 'Kit Moss']);
   });
 
   test.each(['Parent', 'Guardian', '학부모'])('a row with the role %s starts unticked', (role) => {

@@ -1,0 +1,30 @@
+import { uniq } from 'es-toolkit/array';
+import { omit } from 'es-toolkit/object/omit';
+
+import { isBarePlayerHeader, isPlayerHeader, NAME_FIELDS, type ColumnMapping } from './headers';
+import { parseTypedLine } from './name-text';
+import type { RosterTable } from './sections';
+
+/** Values that answer "Player?" rather than name one. */
+const FLAG_PATTERN =
+  /^(.?|yes|no|true|false|new|returning|son|daughter|아니[오요]|신규|기존|아들)$/i;
+
+function listCells(rows: string[][], column: number): string[] {
+  return rows.flatMap((row) => row[column] || []);
+}
+
+/** Names are mostly distinct, unlike flags and categories, and have no digits, unlike IDs. */
+function areNames(cells: string[]): boolean {
+  const names = cells.map((cell) => parseTypedLine(cell).name);
+  return uniq(names).filter((name) => !FLAG_PATTERN.test(name)).length > cells.length / 2;
+}
+
+/** Beside a "Child" column that holds names, the plain name and role columns describe the parent. */
+export function preferChildColumn({ header, rows, mapping }: RosterTable): ColumnMapping {
+  if (NAME_FIELDS.some((field) => isPlayerHeader(header[mapping[field] ?? -1] ?? '')))
+    return mapping;
+  const name = header.findIndex(
+    (label, column) => isBarePlayerHeader(label) && areNames(listCells(rows, column)),
+  );
+  return name === -1 ? mapping : { ...omit(mapping, [...NAME_FIELDS, 'role']), name };
+}
