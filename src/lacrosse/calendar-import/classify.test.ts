@@ -1,7 +1,13 @@
 import { classifyTitle, findRecurringSide } from './classify';
 
 const classifySummary = (summary, hints) =>
-  classifyTitle(summary, { ourNames: ['Herons'], category: '', isRepeating: false, ...hints });
+  classifyTitle(summary, {
+    ourNames: ['Herons'],
+    category: '',
+    isRepeating: false,
+    usesDashFixtures: true,
+    ...hints,
+  });
 
 test.each([
   '훈련 (우천시 취소)',

@@ -96,6 +96,19 @@ function findDashOpponent(title: string, ourNames: string[]): string {
   return canBeTeamName(opponent) && measureSimilarity(opponent, ourNames) < 1 ? opponent : '';
 }
 
+/**
+ * True if the calendar writes games as "Home - Away", which puts our team on both sides of the dash.
+ * A name that is always on one side is only a label, as in "Herons - Bowling".
+ */
+export function hasDashFixtures(summaries: string[], ourNames: string[]): boolean {
+  const ourSideIsLast = uniq(summaries)
+    .map(cleanTitle)
+    .filter((title) => !VERSUS_PATTERN.test(title) && findDashOpponent(title, ourNames) !== '')
+    .map((title) => splitSides(title, DASH_PATTERN))
+    .map((sides) => sides !== null && isOurSideLast(sides, ourNames));
+  return ourSideIsLast.includes(true) && ourSideIsLast.includes(false);
+}
+
 function findNamedOpponent(title: string): string {
   const match = NAMED_OPPONENT_PATTERN.exec(title);
   return trimPunctuation(match?.[1] ?? match?.[2] ?? '').replace(UNNAMED_PATTERN, '');
@@ -118,6 +131,8 @@ interface ClassificationHints {
   ourNames: string[];
   category: string;
   isRepeating: boolean;
+  /** The calendar writes games as "Home - Away". */
+  usesDashFixtures: boolean;
 }
 
 /** Splits off the one of `ourNames` that `fullTitle` starts with. The prefix is '' if none does. */
@@ -129,7 +144,7 @@ function splitTeamPrefix(fullTitle: string, ourNames: string[]): [prefix: string
 
 function guessType(
   fullTitle: string,
-  { ourNames, category, isRepeating }: ClassificationHints,
+  { ourNames, category, isRepeating, usesDashFixtures }: ClassificationHints,
 ): Pick<Classification, 'type' | 'opponent'> {
   // Our own name may contain a keyword or a separator, so it is not searched for them.
   const [prefix, title] = splitTeamPrefix(fullTitle, ourNames);
@@ -150,7 +165,7 @@ function guessType(
     return game;
   if (OTHER_PATTERN.test(subject) && !isVersus) return { type: null, opponent: '' };
   if (TRAINING_PATTERN.test(subject)) return { type: 'training', opponent: '' };
-  if (isVersus || dashOpponent || GAME_PATTERN.test(title)) return game;
+  if (isVersus || (usesDashFixtures && dashOpponent) || GAME_PATTERN.test(title)) return game;
   if (sides?.some((side) => side === '' || isOurTeam(side, ourNames))) return game;
   return { type: isRepeating ? 'training' : null, opponent: '' };
 }

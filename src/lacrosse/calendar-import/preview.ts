@@ -12,7 +12,7 @@ import {
   type ImportedEvent,
   type ScheduleEntry,
 } from '../schedule';
-import { classifyTitle, findRecurringSide } from './classify';
+import { classifyTitle, findRecurringSide, hasDashFixtures } from './classify';
 
 export interface CalendarOccurrence {
   uid: string;
@@ -46,12 +46,17 @@ export interface CalendarPreview {
   droppedIds: string[];
 }
 
-function buildRow(occurrence: CalendarOccurrence, ourNames: string[]): CalendarRow {
+function buildRow(
+  occurrence: CalendarOccurrence,
+  ourNames: string[],
+  usesDashFixtures: boolean,
+): CalendarRow {
   const { summary, category, occurrenceDate } = occurrence;
   const { type, title, cancelled, ...guesses } = classifyTitle(summary, {
     ourNames,
     category,
     isRepeating: occurrenceDate !== '',
+    usesDashFixtures,
   });
   const details: EventDetails = {
     ...guesses,
@@ -99,13 +104,13 @@ export function buildCalendarPreview(
   storedEvents: ScheduleEntry[],
   now: Date,
 ): CalendarPreview {
-  const ourNames = compact([
-    findRecurringSide(file.occurrences.map(({ summary }) => summary)),
-    file.name,
-    teamName,
-  ]);
+  const summaries = file.occurrences.map(({ summary }) => summary);
+  const ourNames = compact([findRecurringSide(summaries), file.name, teamName]);
+  const usesDashFixtures = hasDashFixtures(summaries, ourNames);
   const findMatch = createImportMatcher(storedEvents);
-  const rows = file.occurrences.map((occurrence) => buildRow(occurrence, ourNames));
+  const rows = file.occurrences.map((occurrence) =>
+    buildRow(occurrence, ourNames, usesDashFixtures),
+  );
   const matched = new Set(rows.map(({ event }) => findMatch(event)));
   const completeUids = new Set(file.completeUids);
   const dropped = storedEvents.filter(

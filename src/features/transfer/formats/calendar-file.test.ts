@@ -28,6 +28,14 @@ const previewCalendar = (content, stored = []) =>
 const listStarts = (...events) =>
   readCalendar(buildCalendar(...events)).occurrences.map(({ startAt }) => startAt);
 
+/** Returns the opponent of each ticked game, in a calendar with one event for each title. */
+function listOpponents(titles) {
+  const events = titles.map((title) => [NEW_YORK_START, `SUMMARY:${title}`]);
+  return previewCalendar(buildCalendar(...events).replaceAll('UID:uid\r\n', ''))
+    .rows.filter(({ isSelected, event }) => isSelected && event.type === 'game')
+    .map(({ event }) => event.opponent);
+}
+
 test.each([
   [
     'a TZID without a VTIMEZONE',
@@ -134,6 +142,22 @@ test.each(['Bay Herons party at the pool', 'No practice', '학부모 모임'])(
     );
   },
 );
+
+test('a dash marks a game if our team is on both sides of it in the calendar', () => {
+  expect(listOpponents(['Herons - Foxes', 'Owls - Herons'])).toEqual(['Foxes', 'Owls']);
+});
+
+test.each([
+  [['Herons - Bowling']],
+  [['Herons - Bowling', 'Herons - Laser Tag at Fun Zone', 'Practice - Herons']],
+  [['Bowling - Herons', 'Laser Tag - Herons']],
+])('a dash marks no game in %j', (titles) => {
+  expect(listOpponents(titles)).toEqual([]);
+});
+
+test('a dash gives the opponent of a game that a keyword marks', () => {
+  expect(listOpponents(['Herons - Foxes (scrimmage)'])).toEqual(['Foxes']);
+});
 
 test.each([[['SUMMARY:vs Foxes', 'STATUS:CANCELLED']], [['SUMMARY:[CANCELED] vs Foxes']]])(
   'reads a cancellation from %j',
