@@ -9,6 +9,7 @@ import { generateMutations } from '@test/support/mutations';
 
 import { writeCalendar } from './calendar-export';
 import { readCalendarFile } from './calendar-file';
+import { IANA_NAME_BY_WINDOWS_NAME } from './windows-time-zones';
 
 const NOW = new Date('2027-01-01T12:00:00Z');
 const NEW_YORK_START = 'DTSTART;TZID=America/New_York:20270302T173000';
@@ -50,6 +51,22 @@ test.each([
 ])('reads the start of %s', (_description, lines, expected) => {
   expect(listStarts(lines)).toEqual([expected]);
 });
+
+test.each([
+  ['Eastern Standard Time', '20270125', '2027-01-25T23:30:00.000Z'],
+  ['"Eastern Standard Time"', '20270825', '2027-08-25T22:30:00.000Z'],
+  ['Korea Standard Time', '20270825', '2027-08-25T09:30:00.000Z'],
+])('reads the Windows zone %s on %s without a VTIMEZONE', (zone, date, expected) => {
+  expect(listStarts([`DTSTART;TZID=${zone}:${date}T183000`])).toEqual([expected]);
+});
+
+test.each([...IANA_NAME_BY_WINDOWS_NAME])(
+  '%s has the offset that Intl gives %s',
+  (name, timeZone) => {
+    const [start] = listStarts([`DTSTART;TZID=${name}:20270825T183000`]);
+    expect(new Date(start).toLocaleTimeString('en-GB', { timeZone })).toBe('18:30:00');
+  },
+);
 
 test('a repeat honours its exceptions and overrides across a daylight saving transition', () => {
   const master = [

@@ -5,12 +5,15 @@ import { tzlib_get_ical_block, tzlib_get_timezones } from 'timezones-ical-librar
 import { RuleViolationError } from '@/lacrosse/rule-violation';
 import type { StartAt } from '@/lib/dates';
 
+import { IANA_NAME_BY_WINDOWS_NAME } from './windows-time-zones';
+
 const TIME_PROPERTIES = ['dtstart', 'dtend', 'recurrence-id', 'exdate', 'rdate'];
 
-/** Returns the IANA zone `name`, or null if there is none. */
+/** Returns the zone with the IANA or Windows `name`, or null if there is none. */
 export function findTimeZone(name: string): ICAL.Timezone | null {
-  if (!ICAL.TimezoneService.has(name) && tzlib_get_timezones().includes(name)) {
-    const component = ICAL.Component.fromString(tzlib_get_ical_block(name)[0]);
+  const ianaName = IANA_NAME_BY_WINDOWS_NAME.get(name) ?? name;
+  if (!ICAL.TimezoneService.has(name) && tzlib_get_timezones().includes(ianaName)) {
+    const component = ICAL.Component.fromString(tzlib_get_ical_block(ianaName)[0]);
     ICAL.TimezoneService.register(new ICAL.Timezone({ component, tzid: name }), name);
   }
   return ICAL.TimezoneService.get(name) ?? null;

@@ -1,0 +1,23 @@
+/** A Windows name says "Standard Time" all year, and includes the daylight saving time of its zone. */
+export const IANA_NAME_BY_WINDOWS_NAME: ReadonlyMap<string, string> = new Map([
+  ['Newfoundland Standard Time', 'America/St_Johns'],
+  ['Atlantic Standard Time', 'America/Halifax'],
+  ['Eastern Standard Time', 'America/New_York'],
+  ['US Eastern Standard Time', 'America/Indiana/Indianapolis'],
+  ['Central Standard Time', 'America/Chicago'],
+  ['Canada Central Standard Time', 'America/Regina'],
+  ['Mountain Standard Time', 'America/Denver'],
+  ['US Mountain Standard Time', 'America/Phoenix'],
+  ['Pacific Standard Time', 'America/Los_Angeles'],
+  ['Alaskan Standard Time', 'America/Anchorage'],
+  ['Hawaiian Standard Time', 'Pacific/Honolulu'],
+  ['GMT Standard Time', 'Europe/London'],
+  ['Korea Standard Time', 'Asia/Seoul'],
+  ['Tokyo Standard Time', 'Asia/Tokyo'],
+  ['W. Australia Standard Time', 'Australia/Perth'],
+  ['AUS Central Standard Time', 'Australia/Darwin'],
+  ['Cen. Australia Standard Time', 'Australia/Adelaide'],
+  ['E. Australia Standard Time', 'Australia/Brisbane'],
+  ['AUS Eastern Standard Time', 'Australia/Sydney'],
+  ['Tasmania Standard Time', 'Australia/Hobart'],
+]);
