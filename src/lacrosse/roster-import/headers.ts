@@ -27,11 +27,15 @@ export interface HeaderRow {
 /** The name header of our own export, whose cells are taken verbatim. */
 const VERBATIM_NAME_PATTERN = /^(name in app|앱표시이름)$/;
 const PLAYER_WORD =
-  '((player|athlete|participant|child|student|camper)( ?s)?|선수|학생|자녀|참가자)';
+  '((player|athlete|participant|child|student|camper|son|daughter|kid)( ?s)?|선수|학생|자녀|참가자|아이|아동)';
 /** Marks a name column as the player's own, at the start or the end of its header. */
 const PLAYER_WORD_PATTERN = new RegExp(
   `^${PLAYER_WORD}(?= |name$|[가-힣]|$)|( of( the)? )?${PLAYER_WORD}$`,
 );
+const QUESTION_NUMBER_PATTERN = /^q?\d{1,2}[.)]/;
+/** What a form puts around a label, as in "What is your child's name?" and "이름을 적어 주세요". */
+const QUESTION_WORDING_PATTERN =
+  /^(what i?s |(please )?enter )?(your|the) |[을를]?(적어|써|알려|(입력|작성|선택)해)주세요$/g;
 const ANNOTATION_PATTERN = /[([（][^)\]）]*[)\]）]/g;
 /** Annotations that change what a column holds, as in "Name (Parent)" or "Jersey (size)". */
 const SIGNIFICANT_ANNOTATION_PATTERN =
@@ -51,7 +55,7 @@ const HEADER_PATTERNS: Record<RosterField, RegExp[]> = {
   ],
   name: [
     VERBATIM_NAME_PATTERN,
-    /^player ((full )?names?|명|이름|성명)$/,
+    /^player ((full |first (and )?last )?names?|명|이름|성명)$/,
     /^player (full )?name\b(?! (pronunciation|first$|last$))/,
     /^(이름|성명)(한글|국문)$/,
     /^member( ?s)? ?(full )?name\b/,
@@ -62,6 +66,7 @@ const HEADER_PATTERNS: Record<RosterField, RegExp[]> = {
     /^(player )?(jersey|uniform|shirt|uni|squad|back) ?(number|num|no|nr|#)?$|등번호|배번|백넘버/,
     /(jersey|uniform|shirt) ?(number|no|#)|유니폼번호/,
     /^(player )?(#|number|num)$/,
+    /^(preferred|requested|what|which) number|^희망번호/,
     /^(home|away|light|dark) ?(#|no)$/,
     /^(no|nr|번호)$/,
   ],
@@ -71,7 +76,7 @@ const HEADER_PATTERNS: Record<RosterField, RegExp[]> = {
   ],
   position: [
     /^((primary|main|preferred|player|field) )?pos(itions?|n)?\b|^(주|희망)?포지션/,
-    /^what position/,
+    /^(what|which) position/,
   ],
   role: [
     /^((member|participant|user|team) )?role$|^(역할|직책)$/,
@@ -90,13 +95,15 @@ export function normalizeCell(cell: string): string {
   return normalizeText(cell.slice(0, MAX_CELL_LENGTH));
 }
 
-/** Lowercases, and drops punctuation and the spaces that pad a Korean header such as "이 름". */
+/** Lowercases, and drops punctuation, a form's question wording and Korean padding as in "이 름". */
 export function normalizeHeader(cell: string): string {
   return normalizeCell(cell)
     .toLowerCase()
+    .replace(QUESTION_NUMBER_PATTERN, '')
     .replace(/[^\p{L}\p{N}#]+/gu, ' ')
     .replace(/([가-힣]) (?=[가-힣])/g, '$1')
-    .trim();
+    .trim()
+    .replace(QUESTION_WORDING_PATTERN, '');
 }
 
 /** Rewrites "child name", "name athlete" and "name of player" to "player name". */

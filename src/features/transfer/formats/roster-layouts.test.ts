@@ -124,6 +124,8 @@ describe('registration exports', () => {
     'First Name,Last Name,Child Name\nPat,Dunn,Sam Lee',
     "Name,Role,Child's First Name,Child's Last Name\nPat Dunn,Parent,Sam,Lee",
     'Name (Parent),First Name (Player),Last Name (Player)\nPat Dunn,Sam,Lee',
+    "Name,Daughter's Name\nPat Dunn,Sam Lee",
+    "Name,Player's First & Last Name\nPat Dunn,Sam Lee",
     'First Name,Last Name,Child\nPat,Dunn,Sam Lee',
     'Participant,First Name,Last Name\n"Lee, Sam",Pat,Dunn',
     'Name,Role,Athlete\nPat Dunn,Parent,Sam Lee',
@@ -157,6 +159,9 @@ test.each([
   '순번,이 름,등번호',
   '순번,성 명,배 번',
   '성명(영문),성명(한글),등번호',
+  "Your name,What is your child's name?,What number does your child prefer?",
+  '이름,아이 이름을 적어 주세요.,희망 번호',
+  '1. 학년,2. 학생 이름,3. 등번호',
   'Jersey (size),Name (as on passport),Number (0-99)',
 ])('maps the header "%s"', (header) => {
   expect(listPlayers(`${header}\n10,김민준,7`)).toMatchObject([{ name: '김민준', number: 7 }]);
