@@ -27,6 +27,8 @@ export interface SourceRow extends ParsedName {
 /** A role typed after a name, as in "Pat Lee (parent)" and "김철수 학부모". */
 const GUARDIAN_SUFFIX_PATTERN =
   /(([(,;/]| -) ?(parent|guardian|mother|father|mom|dad)s?|[( ](학부모|보호자))\)?$/i;
+/** The end of a message around a pasted list, as in "Thanks!" and "감사합니다". */
+const SENTENCE_END_PATTERN = /(!|니다|[세네어에]요)[.~^ ]*$/;
 const PLAYERS_HEADING_PATTERN = /^(players|선수):?$/i;
 const AFFIRMATIVE_PATTERN = /^(y|yes|true|1|x|예)$/i;
 
@@ -68,7 +70,7 @@ function readRow(table: RosterTable, isVerbatim: boolean, cells: string[]): Sour
     positions.length === 0 &&
     cells.filter(Boolean).length === 1 &&
     number === null &&
-    isTitleText(cells.join(''));
+    (isTitleText(cells.join('')) || SENTENCE_END_PATTERN.test(parsed.name));
   const isSummary =
     identityCells.some(isSummaryText) || isTitle || (parsed.name === '' && number === null);
   const isGuardian =

@@ -4,6 +4,7 @@ import { MAX_ROSTER_ROWS } from '@/constants/limits';
 import { normalizeText } from '@/lib/text';
 
 import { RuleViolationError } from '../rule-violation';
+import { removeChatMarkup } from './chat-text';
 import { MAX_CELL_LENGTH, normalizeCell } from './headers';
 import { filterCompoundNames, findNamePair, reorderName } from './name-order';
 import { canBeFamilyName, isNameSuffix, parseTypedLine, type ParsedName } from './name-text';
@@ -143,7 +144,7 @@ export function splitTypedLines(sourceLines: string[]): string[] {
   assertListSize(sourceLines);
   // Dates are removed first, because they contain commas and slashes.
   const lines = sourceLines.map((line) =>
-    replacePersonalDetails(normalizeText(line.trim().replace(/\t/g, '; ')), ';'),
+    replacePersonalDetails(removeChatMarkup(normalizeText(line.trim().replace(/\t/g, '; '))), ';'),
   );
   const entriesByLine = lines.map((line) => splitEntries(line, ANY_SEPARATOR_PATTERN));
   const entryCounts = entriesByLine.map((entries) => entries.length);

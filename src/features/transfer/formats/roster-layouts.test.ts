@@ -98,6 +98,30 @@ describe('pasted lists', () => {
   });
 });
 
+describe('a list from a group chat', () => {
+  test.each([
+    '[김코치] [오후 3:12]',
+    '2027. 1. 5. 오후 3:12, 김철수 :',
+    '2027년 1월 5일 오후 3:12, 김철수 :',
+    '[1/5/27, 3:12:10 PM] Pat Dunn:',
+    '1/5/27, 3:12 PM - Pat Dunn:',
+  ])('drops the sender and time "%s"', (prefix) => {
+    const text = `${prefix} Sam Lee #7 attack\n${prefix} 9 Kit Moss goalie`;
+    expect(describePlayers(text)).toEqual(['7 Sam Lee A', '9 Kit Moss G']);
+  });
+
+  test('drops emoji and mention signs', () => {
+    expect(listNames('🥍 Sam Lee ✅\n2. @Kit Moss')).toEqual(['Sam Lee', 'Kit Moss']);
+  });
+
+  test.each(['Thanks!', '감사합니다.', '안녕하세요~'])(
+    'the message "%s" starts unticked',
+    (message) => {
+      expect(listNames(`Sam Lee\n${message}`)).toEqual(['Sam Lee']);
+    },
+  );
+});
+
 describe.each([
   ['이서준(2012년 3월 3일)', '이서준'],
   ['이서준 2012. 3. 3.', '이서준'],
