@@ -13,6 +13,7 @@ import {
 } from './headers';
 import { preferChildColumn } from './refine-mapping';
 import { mergeSections, type RosterTable } from './sections';
+import { stackPositionColumns, stackRepeatedColumns } from './side-by-side';
 import { splitTypedLines } from './typed-list';
 import { isPositionText, parseNumberCell, readSectionHeading } from './vocabulary';
 
@@ -74,9 +75,13 @@ function createColumnTable(sourceRows: string[][], found: HeaderRow | undefined)
 
 /** Drops blank rows, rules, titles above the header and repeats of it, and maps the columns. */
 export function createRosterTable(sourceRows: string[][]): RosterTable {
-  const rows = sourceRows.filter((row) => row.some((cell) => /[\p{L}\p{N}?]/u.test(cell)));
-  const found = findHeader(rows);
-  assertRowCount(rows.length - (found ? found.index + 1 : 0));
+  const filledRows = sourceRows.filter((row) => row.some((cell) => /[\p{L}\p{N}?]/u.test(cell)));
+  const sourceHeader = findHeader(filledRows);
+  assertRowCount(filledRows.length - (sourceHeader ? sourceHeader.index + 1 : 0));
+  const rows = sourceHeader
+    ? stackRepeatedColumns(filledRows, sourceHeader.index)
+    : stackPositionColumns(filledRows);
+  const found = rows === filledRows ? sourceHeader : findHeader(rows);
   const isList = found ? rows[found.index].length === 1 : rows.every((row) => row.length === 1);
   const table = isList ? createListTable(rows, found) : createColumnTable(rows, found);
   assertRowCount(table.rows.length);

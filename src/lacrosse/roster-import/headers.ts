@@ -7,7 +7,7 @@ import type { Attribute } from '../roster';
 import { readSectionHeading } from './vocabulary';
 
 export const HEADER_SEARCH_ROWS = 30;
-const HEADER_SEARCH_COLUMNS = 500;
+export const HEADER_SEARCH_COLUMNS = 500;
 /** Longer cells hold nothing that a roster needs, and are truncated before pattern matching. */
 export const MAX_CELL_LENGTH = 200;
 
@@ -30,7 +30,7 @@ const PLAYER_WORD =
   '((player|athlete|participant|child|student|camper|son|daughter|kid)( ?s)?|선수|학생|자녀|참가자|아이|아동)';
 /** Marks a name column as the player's own, at the start or the end of its header. */
 const PLAYER_WORD_PATTERN = new RegExp(
-  `^${PLAYER_WORD}(?= |name$|[가-힣]|$)|( of( the)? )?${PLAYER_WORD}$`,
+  `^${PLAYER_WORD}( ?#?1(?= ))?(?= |name$|[가-힣]|$)|( of( the)? )?${PLAYER_WORD}$`,
 );
 const QUESTION_NUMBER_PATTERN = /^q?\d{1,2}[.)]/;
 /** What a form puts around a label, as in "What is your child's name?" and "이름을 적어 주세요". */

@@ -39,6 +39,30 @@ describe('sections', () => {
   });
 });
 
+describe('players side by side', () => {
+  test.each([
+    ['a repeated header', 'No,Name,Pos,,No,Name,Pos\n7,Sam Lee,A,,9,Kit Moss,G\n8,Al Bo,A,,,,'],
+    [
+      'a heading above each block',
+      'Attack,,Goalies,\n#,Name,#,Name\n7,Sam Lee,9,Kit Moss\n8,Al Bo,,',
+    ],
+    ['a column for each position', 'Attack,Goalie\n7 Sam Lee,9 Kit Moss\n8 Al Bo,'],
+    ['a number column before each position', '#,Attack,#,Goalie\n7,Sam Lee,9,Kit Moss\n8,Al Bo,,'],
+    ['positions in merged cells', 'Attack,,Goalie,\n7,Sam Lee,9,Kit Moss\n8,Al Bo,,'],
+  ])('reads every player of a sheet with %s', (_description, text) => {
+    expect(describePlayers(text)).toEqual(['7 Sam Lee A', '8 Al Bo A', '9 Kit Moss G']);
+  });
+
+  test("reads each sibling in a family's row", () => {
+    const text = 'Name,Child 1 Name,Child 2 Name\nPat Lee,Sam Lee,Al Lee\nJo Moss,Kit Moss,';
+    expect(listNames(text)).toEqual(['Sam Lee', 'Kit Moss', 'Al Lee']);
+  });
+
+  test("name columns that repeat on their own are the parent's", () => {
+    expect(listNames('Number,First,Last,First,Last\n7,Sam,Lee,Pat,Dunn')).toEqual(['Sam Lee']);
+  });
+});
+
 describe('pasted lists', () => {
   test.each([
     ['Players:\nAttack: Sam Lee, Kit Moss', ['Sam Lee', 'Kit Moss']],
