@@ -12,11 +12,13 @@ export interface ParsedName {
   positions: Role[];
 }
 
-const SEPARATOR_PATTERN = /[,;|:\t()（）[\]]|\s[-–—/]\s/;
+const SEPARATOR_PATTERN = /[,;|:\t()（）[\]]|\s[-–—/]|[-–—/]\s/;
+/** Fields joined without a space, as in "Sam Lee-7", "김민준/수비" and "김민준7". */
+const TIGHT_SEPARATOR_PATTERN = /(\p{L}{2})[/-](?=\d)|([\d가-힣])[/-](?=\p{L})|([가-힣])(?=\d)/gu;
 const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv)\.?$/i;
-const CAPTAIN_PATTERN = /\((c|capt\.?|(co-)?captain|부?주장)\)|[©*]/gi;
+const CAPTAIN_PATTERN = /\((c|capt\.?|(co-)?captain|부?주장)\)|\b(co-|team )?captain\b|[©*]/gi;
 const LEADING_NUMBER_PATTERN = /^(?:#|no\.?)?\s*(\d{1,3})(?:번|[.)-]|\s|(?=[가-힣]))\s*/i;
-const TRAILING_NUMBER_PATTERN = /(?:\s*#\s*|\s+)(\d{1,3})번?(?=[\s,;(]|$)/;
+const TRAILING_NUMBER_PATTERN = /(?:\s*#\s*|\s+(?:no\. ?|number )?)(\d{1,3})번?(?=[\s,;(]|$)/i;
 const GRADE_PATTERN =
   /\d+ ?(학번|학년|년생|기|세)(?![가-힣])|\b\d+(st|nd|rd|th)( grade)?\b|\bgrade \d+/gi;
 /** One word, or one after particles, as in "Lee" and "De La Cruz". */
@@ -74,7 +76,7 @@ export function isNameSuffix(text: string): boolean {
 
 /** Reads a typed line such as "#7 Sam Lee, attack", "Lee, Sam (12)" or "7번 김민준 골리". */
 export function parseTypedLine(line: string): ParsedName {
-  const text = normalizeText(removeNotes(line));
+  const text = normalizeText(removeNotes(line)).replace(TIGHT_SEPARATOR_PATTERN, '$1$2$3 ; ');
   // If a line has a second number, a leading "1." is only its ordinal in a numbered list.
   const entry = text.replace(/^\d+[.)]\s*(?=.*\b\d{1,2}\b)/, '');
   const numberMatch = LEADING_NUMBER_PATTERN.exec(entry) ?? TRAILING_NUMBER_PATTERN.exec(entry);

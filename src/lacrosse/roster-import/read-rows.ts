@@ -29,6 +29,8 @@ const GUARDIAN_SUFFIX_PATTERN =
   /(([(,;/]| -) ?(parent|guardian|mother|father|mom|dad)s?|[( ](학부모|보호자))\)?$/i;
 /** The end of a message around a pasted list, as in "Thanks!" and "감사합니다". */
 const SENTENCE_END_PATTERN = /(!|니다|[세네어에]요)[.~^ ]*$/;
+/** A jersey number in a name cell. A bare number after the name can be an age, and does not count. */
+const NUMBERED_NAME_PATTERN = /^\d{1,2} |#\d|\d번/;
 const PLAYERS_HEADING_PATTERN = /^(players|선수):?$/i;
 const AFFIRMATIVE_PATTERN = /^(y|yes|true|1|x|예)$/i;
 
@@ -39,7 +41,8 @@ function readName(
 ): ParsedName {
   const text = readCell('name');
   const isTypedList = table.header.length <= 1 && table.mapping.number === undefined;
-  if (text && (isTypedList || /^#\d/.test(text)) && !isVerbatim) return parseTypedLine(text);
+  if (text && (isTypedList || NUMBERED_NAME_PATTERN.test(text)) && !isVerbatim)
+    return parseTypedLine(text);
   const fullName = isVerbatim ? unescapeFormula(text) : cleanName(text);
   const name =
     fullName || joinNameParts(cleanName(readCell('firstName')), cleanName(readCell('lastName')));

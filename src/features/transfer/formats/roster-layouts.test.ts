@@ -117,6 +117,19 @@ describe('pasted lists', () => {
     expect(listNames('7 Sam Lee, Boston\n9 Kit Moss, Denver')).toEqual(['Sam Lee', 'Kit Moss']);
   });
 
+  test.each([
+    ['Sam Lee- attack #7', '7 Sam Lee A'],
+    ['Sam Lee-Moss-7-A', '7 Sam Lee-Moss A'],
+    ['Sam Lee No. 7 A', '7 Sam Lee A'],
+    ['7 Sam, captain, A', '7 Sam A'],
+    ['김민준/7/공격', '7 김민준 A'],
+    ['김민준7 공격', '7 김민준 A'],
+    ['Name,Position\nSam Lee #7,A', '7 Sam Lee A'],
+    ['Name,Position\n7 Sam Lee,A', '7 Sam Lee A'],
+  ])('separates the name from the other fields of %j', (text, expected) => {
+    expect(describePlayers(text)).toEqual([expected]);
+  });
+
   test('refuses 1,001 players on one line', () => {
     expect(() => readRosterText('Sam Lee, '.repeat(1001))).toThrow(matchViolation('tooManyRows'));
   });
