@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 
 import { MAX_ROSTER_ROWS } from '@/constants/limits';
@@ -11,22 +12,36 @@ import {
   type ColumnMapping,
   type HeaderRow,
 } from './headers';
-import { preferChildColumn } from './refine-mapping';
+import { listCells, refineMapping } from './refine-mapping';
 import { mergeSections, type RosterTable } from './sections';
 import { stackPositionColumns, stackRepeatedColumns } from './side-by-side';
 import { splitTypedLines } from './typed-list';
 import { isPositionText, parseNumberCell, readSectionHeading } from './vocabulary';
 
+const MIN_DISTINCT_NUMBER_RATIO = 0.8;
+
+/** Skips a row index (1, 2, 3) if another of `columns` has mostly distinct values, unlike grades. */
+function chooseNumberColumn(rows: string[][], columns: number[]): number | undefined {
+  const [first, ...others] = columns;
+  const isRowIndex = listCells(rows, first).every((cell, index) => Number(cell) === index + 1);
+  const distinctColumn = others.find((column) => {
+    const cells = listCells(rows, column);
+    return uniq(cells).length > cells.length * MIN_DISTINCT_NUMBER_RATIO;
+  });
+  return isRowIndex ? (distinctColumn ?? first) : first;
+}
+
 /** Maps the columns of a table without a header by what most of their cells contain. */
 function inferMapping(rows: string[][]): ColumnMapping {
   const columns = range(Math.min(Math.max(...rows.map((row) => row.length)), HEADER_SEARCH_ROWS));
   const isMostly = (column: number, predicate: (cell: string) => boolean): boolean => {
-    const cells = rows.flatMap((row) => row[column] || []);
+    const cells = listCells(rows, column);
     return cells.filter(predicate).length > cells.length / 2;
   };
-  const number = columns.find((column) =>
+  const numericColumns = columns.filter((column) =>
     isMostly(column, (cell) => parseNumberCell(cell) !== null),
   );
+  const number = chooseNumberColumn(rows, numericColumns);
   const position = columns.find((column) => columns.length > 1 && isMostly(column, isPositionText));
   const textColumns = columns.filter(
     (column) =>
@@ -70,7 +85,7 @@ function createColumnTable(sourceRows: string[][], found: HeaderRow | undefined)
   const rows = sourceRows.map((row) => row.map(normalizeCell));
   if (!found) return { header: [], rows, mapping: inferMapping(rows) };
   const table = mergeSections(rows, found);
-  return { ...table, mapping: preferChildColumn(table) };
+  return { ...table, mapping: refineMapping(table) };
 }
 
 /** Drops blank rows, rules, titles above the header and repeats of it, and maps the columns. */

@@ -59,6 +59,8 @@ test.each([
     'a row index beside the jersey number',
     'No,Name,Jersey,Position\n1,Sam Lee,7,A\n2,Kit Moss,12,G',
   ],
+  ['a row index and no header', '1\tSam Lee\t8\t7\tA\n2\tKit Moss\t8\t12\tG'],
+  ['sizes under "Jersey"', 'Name,Jersey,Number,Pos\nSam Lee,YM,7,A\nKit Moss,Adult S,12,G'],
   ['coaches and totals', `${CLEAN_CSV},Pat Dunn,Head Coach\nTotal,2,\n`],
   [
     'a Markdown table',
