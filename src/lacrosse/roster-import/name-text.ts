@@ -24,9 +24,13 @@ const GRADE_PATTERN =
 /** One word, or one after particles, as in "Lee" and "De La Cruz". */
 const FAMILY_NAME_PATTERN = /^((van|von|de[lnr]?|d[aiu]|dos|l[ae]|st\.?) )*\S+$/i;
 const HANGUL_PATTERN = /^[가-힣]+$/;
+/** Korean sheets pad names to one width, as in "허 준" and "김 도 윤". */
+const PADDED_KOREAN_NAME_PATTERN = /^[가-힣]( ?[가-힣]){1,2}$/;
 
 /** Korean names are written family name first, without a space. */
 export function joinNameParts(firstName: string, lastName: string): string {
+  // A sheet can repeat the family name of a full name in a column for sorting.
+  if (firstName.endsWith(` ${lastName}`)) return firstName;
   const isKorean = HANGUL_PATTERN.test(firstName) && HANGUL_PATTERN.test(lastName);
   return isKorean ? lastName + firstName : normalizeText(`${firstName} ${lastName}`);
 }
@@ -40,6 +44,7 @@ export function cleanName(text: string): string {
     .filter(Boolean);
   const [suffixes, names] = partition(parts, isNameSuffix);
   const name = names.length === 2 ? joinNameParts(names[1], names[0]) : (names[0] ?? '');
+  if (PADDED_KOREAN_NAME_PATTERN.test(name)) return name.replaceAll(' ', '');
   return [name, ...suffixes].join(' ').trim();
 }
 

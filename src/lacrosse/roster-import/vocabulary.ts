@@ -5,7 +5,7 @@ import { parseJerseyNumber } from '../roster';
 
 const POSITION_PATTERNS: Record<Role, RegExp> = {
   A: /^(a|at|att|atk|attack(ers?|(wo)?m[ae]n)?|f|fw|fwd|forwards?|offen[sc]e|어택|어태커|공격[수진]?)$/,
-  M: /^(m|mf|mids?|middies?|middys?|midfield(ers?|m[ae]n)?|lsms?|ssdms?|sdm|dm|dmids?|om|fo|fos|fogos?|faceoff|draw|cent(er|re)s?|미드필[드더]|미드|미디)$/,
+  M: /^(m|mf|mids?|middies?|middys?|midfield(ers?|m[ae]n)?|lsms?|ssdms?|sdm|dm|dmids?|om|fo|fos|fogos?|faceoff|draw|cent(er|re)s?|미드필[드더]|미[드들디])$/,
   D: /^(d|df|def|defen[sc]e((wo)?m[ae]n)?|defenders?|poles?|디펜스|디펜더|수비[수진]?)$/,
   G: /^(g|gk|goal(ies?|keepers?|tenders?)?|keepers?|골리|골키퍼|키퍼)$/,
 };

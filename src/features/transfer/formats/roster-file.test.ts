@@ -61,6 +61,10 @@ test.each([
   ],
   ['a row index and no header', '1\tSam Lee\t8\t7\tA\n2\tKit Moss\t8\t12\tG'],
   ['sizes under "Jersey"', 'Name,Jersey,Number,Pos\nSam Lee,YM,7,A\nKit Moss,Adult S,12,G'],
+  [
+    'a family name beside the full name',
+    '#,Name,Last Name,Pos\n7,Sam Lee,Lee,A\n12,Kit Moss,Moss,G',
+  ],
   ['coaches and totals', `${CLEAN_CSV},Pat Dunn,Head Coach\nTotal,2,\n`],
   [
     'a Markdown table',
@@ -99,6 +103,13 @@ test('reads a Korean roster in CP949', async () => {
 
 test('joins a Korean family name and given name without a space', async () => {
   expect(await listSelected('번호,성,이름,포지션\n7,김,민준,미드필더')).toEqual(['7 김민준 M']);
+});
+
+test('removes the padding from a Korean name', async () => {
+  expect(await listSelected('번호,이름,포지션\n7,김 도 윤,미들\n8,허  준,골리')).toEqual([
+    '7 김도윤 M',
+    '8 허준 G',
+  ]);
 });
 
 test.each([
