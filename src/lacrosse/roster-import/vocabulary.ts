@@ -23,6 +23,11 @@ const POSITION_PHRASES: [RegExp, string][] = [
   [/\blong[ -]?(stick|pole)s?\b/g, 'd'],
 ];
 
+/** A refused position in a form's free-text answer, as in "anything but goalie". */
+const NEGATION_PATTERN = /\b(any\w* but|except|not|no) (an? )?\w+|[가-힣]+ ?(빼고|제외|말고)/gi;
+/** Parts of a sentence that look like abbreviations, as in "I'm", "she'd", "a little" and "at camp". */
+const FALSE_ABBREVIATION_PATTERN = /\b['’][dm]\b|\b[aA]t? (?!or\b|and\b)(?=[a-z]{2})/g;
+
 const STAFF_PATTERN =
   /\b(coach(es)?|manager|trainer|staff|director|coordinator|volunteer|team (mom|dad|parent))\b|감독|코치|매니저|트레이너|스태프/i;
 const GUARDIAN_PATTERN =
@@ -49,7 +54,8 @@ function findRole(word: string): Role | undefined {
 /** Returns the roles named in `text`, in order. Unknown words are ignored. */
 export function parsePositions(text: string): Role[] {
   if (/^n\/?a$/i.test(text)) return [];
-  return uniq(splitPositionWords(text).flatMap((word) => findRole(word) ?? []));
+  const answer = text.replace(NEGATION_PATTERN, '').replace(FALSE_ABBREVIATION_PATTERN, '');
+  return uniq(splitPositionWords(answer).flatMap((word) => findRole(word) ?? []));
 }
 
 /** True if `text` consists only of position words. */

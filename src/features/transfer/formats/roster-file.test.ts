@@ -126,6 +126,12 @@ test.each([
   ['Long Poles', 'D'],
   ['A/M', 'AM'],
   ['N/A', ''],
+  ['a or m', 'AM'],
+  ['Anything but goalie', ''],
+  ['골리 빼고 다', ''],
+  ["I'm not sure", ''],
+  ["She'd like to try attack", 'A'],
+  ['Played a little defense at camp', 'D'],
 ])('reads the position %s as "%s"', (text, expected) => {
   expect(parsePositions(text).join('')).toBe(expected);
 });
