@@ -74,6 +74,10 @@ test.each([
   expect(classifySummary(summary).type).toBe(type);
 });
 
+test("a team with several opponents is the calendar's own, even if one has our name", () => {
+  expect(findRecurringSide(['Otters vs Herons', 'Foxes at Otters'], 'Herons')).toBe('Otters');
+});
+
 test('a training at several venues is not taken for our team', () => {
-  expect(findRecurringSide(['Practice at Field 1', 'Practice at Field 2'])).toBe('');
+  expect(findRecurringSide(['Practice at Field 1', 'Practice at Field 2'], 'Herons')).toBe('');
 });

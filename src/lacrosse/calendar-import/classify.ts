@@ -114,8 +114,8 @@ function findNamedOpponent(title: string): string {
   return trimPunctuation(match?.[1] ?? match?.[2] ?? '').replace(UNNAMED_PATTERN, '');
 }
 
-/** Returns the team that is named in most of the fixtures, which the calendar belongs to. */
-export function findRecurringSide(summaries: string[]): string {
+/** Returns the calendar's own team: the one in most fixtures, unless it plays only `teamName`. */
+export function findRecurringSide(summaries: string[], teamName: string): string {
   const fixtures = uniq(summaries)
     .map(cleanTitle)
     .filter((title) => VERSUS_PATTERN.test(title) || !TRAINING_PATTERN.test(title))
@@ -124,7 +124,15 @@ export function findRecurringSide(summaries: string[]): string {
   const [first, second] = sortBy(Object.entries(countBy(fixtures.flat(), (side) => side)), [
     ([, count]) => -count,
   ]);
-  return first && first[1] > fixtures.length / 2 && first[1] > (second?.[1] ?? 0) ? first[0] : '';
+  if (!first) return '';
+  const [name, count] = first;
+  const otherTeams = fixtures
+    .filter((sides) => sides.includes(name))
+    .flat()
+    .filter((side) => side !== name && canBeTeamName(side));
+  const isOpponent =
+    otherTeams.length > 0 && otherTeams.every((side) => isOurTeam(side, [teamName]));
+  return !isOpponent && count > fixtures.length / 2 && count > (second?.[1] ?? 0) ? name : '';
 }
 
 interface ClassificationHints {

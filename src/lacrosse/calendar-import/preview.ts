@@ -105,7 +105,7 @@ export function buildCalendarPreview(
   now: Date,
 ): CalendarPreview {
   const summaries = file.occurrences.map(({ summary }) => summary);
-  const ourNames = compact([findRecurringSide(summaries), file.name, teamName]);
+  const ourNames = compact([findRecurringSide(summaries, teamName), file.name, teamName]);
   const usesDashFixtures = hasDashFixtures(summaries, ourNames);
   const findMatch = createImportMatcher(storedEvents);
   const rows = file.occurrences.map((occurrence) =>

@@ -160,6 +160,10 @@ test.each(['Bay Herons party at the pool', 'No practice', '학부모 모임'])(
   },
 );
 
+test('the opponent in most of the games is not taken for our team', () => {
+  expect(listOpponents(['Foxes vs Herons', 'Scrimmage vs Foxes'])).toEqual(['Foxes', 'Foxes']);
+});
+
 test('a dash marks a game if our team is on both sides of it in the calendar', () => {
   expect(listOpponents(['Herons - Foxes', 'Owls - Herons'])).toEqual(['Foxes', 'Owls']);
 });
