@@ -48,6 +48,7 @@ test.each([
   ['Foxes – Herons 14U', 'Foxes'],
   ['Herons - Foxes at Memorial Field', 'Foxes'],
   ['Herons - at Foxes', 'Foxes'],
+  ['Holiday Classic: Herons vs Foxes', 'Foxes'],
   ['Herons - Game', ''],
 ])('"%s" is a game against "%s"', (summary, opponent) => {
   expect(classifySummary(summary)).toMatchObject({ type: 'game', opponent });
@@ -68,6 +69,12 @@ test.each([
   ['Herons - Parent Night', null],
   ['Herons - Field 3', null],
   ['Herons - 14U Blue', null],
+  ['Watch Party: Owls vs Foxes', null],
+  ['Herons vs BYE', null],
+  ['Tournament fee due', null],
+  ['대회 접수 마감', null],
+  ['Practice indoors due to rain', 'training'],
+  ['3 v 3 practice', 'training'],
   ['Owls - Foxes', null],
   ['Bowling at Herons Clubhouse', null],
 ])('"%s" is not a game', (summary, type) => {

@@ -25,14 +25,16 @@ const TRAINING_PATTERN =
 const GAME_PATTERN =
   /\b(games?|match|scrimmage|friendly|playoffs?|tournament|(semi|quarter)-?finals?|championship|jamboree)\b|경기(?!장|도)|시합|대회|친선전|결승|예선|리그전/i;
 const OTHER_PATTERN =
-  /\b(party|meeting|banquet|pictures?|photos?|dinner|lunch|bbq|picnic|fundraiser|review|film|registration|pick-?up|holiday|break|birthday|no (practice|training|games?))\b|회의|회식|모임|총회|촬영|휴무|휴식|없음/i;
+  /\b(party|meeting|banquet|pictures?|photos?|dinner|lunch|bbq|picnic|fundraiser|review|film|registration|pick-?up|holiday|break|birthday|deadline|due(?! to)|no (practice|training|games?))\b|회의|회식|모임|총회|촬영|휴무|휴식|없음|마감|분석/i;
 const SCRIMMAGE_PATTERN = /\b(scrimmage|friendly)\b|연습 ?(경기|게임|시합)|친선/i;
 const VERSUS_PATTERN = /(?:^|[\s(:])(?:(?:vs\.?|v\.?|versus|against|대)\s|vs\.)\s*|vs(?=[가-힣])/i;
+/** "3 v 3" and "3 대 3" are formats, not fixtures. */
+const SIDE_SIZE_PATTERN = /\b\d{1,2} (vs?\.?|대) \d{1,2}\b/gi;
 const AWAY_PATTERN = /(?:^|\s)(?:at\s|@)\s*/i;
 const DASH_PATTERN = /\s[-–—]\s/;
 /** Activities and venues, which a dash joins to our name just as it does an opponent. */
 const NON_TEAM_PATTERN =
-  /\b(team|parents?|day|night|event|session|clinic|social|trip|ceremony|orientation|yoga|fitness|equipment|gear|uniforms?|fees?|due|deadline|bye|off|away|field|gym|turf|stadium)\b|행사|일정|안내|마감|캠프|워크숍|설명회|시상식|구장|운동장|체육관/i;
+  /\b(team|parents?|day|night|event|session|clinic|social|trip|ceremony|orientation|yoga|fitness|equipment|gear|uniforms?|fees?|bye|off|away|field|gym|turf|stadium)\b|행사|일정|안내|캠프|워크숍|설명회|시상식|구장|운동장|체육관/i;
 /** "Car wash", unlike a team's name, ends in a lowercase word. */
 const SENTENCE_CASE_PATTERN = /^\p{Lu}.* \p{Ll}+$/u;
 /** A placeholder or a time of day, in place of an opponent. */
@@ -167,14 +169,16 @@ function guessType(
     type: 'game',
     opponent: dashOpponent || (sides ? chooseOpponent(sides, ourNames) : findNamedOpponent(title)),
   } as const;
+  const hasOurSide = sides?.some((side) => side === '' || isOurTeam(side, ourNames));
 
+  if (/^bye( week)?$/i.test(game.opponent)) return { type: null, opponent: '' };
   if (TRAINING_PATTERN.test(category)) return { type: 'training', opponent: '' };
   if (GAME_PATTERN.test(category) || (isVersus && sides && isOurTeam(sides[1], ourNames)))
     return game;
-  if (OTHER_PATTERN.test(subject) && !isVersus) return { type: null, opponent: '' };
+  if (OTHER_PATTERN.test(subject) && !(isVersus && hasOurSide)) return { type: null, opponent: '' };
   if (TRAINING_PATTERN.test(subject)) return { type: 'training', opponent: '' };
   if (isVersus || (usesDashFixtures && dashOpponent) || GAME_PATTERN.test(title)) return game;
-  if (sides?.some((side) => side === '' || isOurTeam(side, ourNames))) return game;
+  if (hasOurSide) return game;
   return { type: isRepeating ? 'training' : null, opponent: '' };
 }
 
@@ -183,7 +187,10 @@ export function classifyTitle(summary: string, hints: ClassificationHints): Clas
   const fullTitle = cleanTitle(summary);
   const [, title] = splitTeamPrefix(fullTitle, hints.ourNames);
   return {
-    ...guessType(trimPunctuation(removeCancellationRemarks(fullTitle)), hints),
+    ...guessType(
+      trimPunctuation(removeCancellationRemarks(fullTitle).replace(SIDE_SIZE_PATTERN, '')),
+      hints,
+    ),
     title,
     cancelled: isCancelledTitle(normalizeSummary(summary)),
     scrimmage: SCRIMMAGE_PATTERN.test(fullTitle),
