@@ -49,6 +49,10 @@ test.each([
   ['Herons - Foxes at Memorial Field', 'Foxes'],
   ['Herons - at Foxes', 'Foxes'],
   ['Holiday Classic: Herons vs Foxes', 'Foxes'],
+  ['Foxes (Home) vs Herons', 'Foxes'],
+  ['vs Foxes 5:30pm', 'Foxes'],
+  ['vs 가람 연습경기', '가람'],
+  ['Game @ Memorial Field', ''],
   ['Herons - Game', ''],
 ])('"%s" is a game against "%s"', (summary, opponent) => {
   expect(classifySummary(summary)).toMatchObject({ type: 'game', opponent });

@@ -34,7 +34,7 @@ const AWAY_PATTERN = /(?:^|\s)(?:at\s|@)\s*/i;
 const DASH_PATTERN = /\s[-–—]\s/;
 /** Activities and venues, which a dash joins to our name just as it does an opponent. */
 const NON_TEAM_PATTERN =
-  /\b(team|parents?|day|night|event|session|clinic|social|trip|ceremony|orientation|yoga|fitness|equipment|gear|uniforms?|fees?|bye|off|away|field|gym|turf|stadium)\b|행사|일정|안내|캠프|워크숍|설명회|시상식|구장|운동장|체육관/i;
+  /\b(team|parents?|day|night|event|session|clinic|social|trip|ceremony|orientation|yoga|fitness|equipment|gear|uniforms?|fees?|bye|off|away|field|gym|turf|stadium)\b|행사|일정|안내|캠프|워크숍|설명회|시상식/i;
 /** "Car wash", unlike a team's name, ends in a lowercase word. */
 const SENTENCE_CASE_PATTERN = /^\p{Lu}.* \p{Ll}+$/u;
 /** A placeholder or a time of day, in place of an opponent. */
@@ -42,6 +42,9 @@ const UNNAMED_PATTERN = /^(tb[adc]|unknown|opponent|home|noon|미정|\d{1,2}(:\d
 /** "Game: Foxes", "Scrimmage with Foxes", "친선전 - 가람" and "가람과 연습경기". */
 const NAMED_OPPONENT_PATTERN =
   /^(?:game|match|scrimmage|friendly|\S*경기|친선전) ?(?::|-|w\/|with) +([^(]+)|^(.+)[와과]의? (?:연습|친선|경기|시합)/i;
+/** What follows a team's name in "Foxes (Home)", "Foxes 5:30pm" and "가람 연습경기". */
+const SIDE_NOTE_PATTERN = / (\(.*\)|\d{1,2}(:\d\d| ?[ap]m\b).*|(연습|친선)? ?경기|친선전)$/i;
+const VENUE_PATTERN = /\b(field|gym|turf|stadium|complex)( #?\w{1,2})?$|구장|운동장|체육관/i;
 const EDGE_PUNCTUATION_PATTERN = /^[\s\-–—:·|,]+|[\s\-–—:·|,]+$/g;
 
 function trimPunctuation(text: string): string {
@@ -56,12 +59,16 @@ function cleanTitle(summary: string): string {
   return trimPunctuation(removeCancellation(normalizeSummary(summary)));
 }
 
+function cleanSide(side: string): string {
+  return trimPunctuation(side.trim().replace(SIDE_NOTE_PATTERN, ''));
+}
+
 function splitSides(title: string, separator: RegExp): Sides | null {
   const match = separator.exec(title);
   if (!match) return null;
   const left = title.slice(0, match.index).replace(/^.*(:|\]|\s[-–—]\s)/, '');
   const [right] = title.slice(match.index + match[0].length).split(/\s[·|–—@-]\s|\sat\s|\s*[()[]/i);
-  return [trimPunctuation(left), trimPunctuation(right)];
+  return [cleanSide(left), cleanSide(right)];
 }
 
 function isOurSideLast([left, right]: Sides, ourNames: string[]): boolean {
@@ -74,7 +81,7 @@ function isOurSideLast([left, right]: Sides, ourNames: string[]): boolean {
 function chooseOpponent(sides: Sides, ourNames: string[]): string {
   const [left, right] = sides;
   const opponent = isOurSideLast(sides, ourNames) ? left : right;
-  return UNNAMED_PATTERN.test(opponent) ? '' : opponent;
+  return UNNAMED_PATTERN.test(opponent) || VENUE_PATTERN.test(opponent) ? '' : opponent;
 }
 
 function canBeTeamName(text: string): boolean {
