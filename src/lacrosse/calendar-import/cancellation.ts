@@ -1,5 +1,6 @@
 const ENGLISH_WORD = '\\b(cancell?ed|postponed|rained out)\\b';
-const KOREAN_WORD = '(우천(으로)? ?)?취소';
+/** "연기" (postponed) counts only at the end of a phrase: "연기된 경기" is the make-up game. */
+const KOREAN_WORD = '(우천(으로)? ?)?(취소|연기(?=됨? ?($|[^ 가-힣])))';
 /** "시" alone is no condition: it also ends an hour ("5시") and a city ("수원시"). */
 const KOREAN_CONDITION =
   '((우천|강[우설풍]|폭[우설염]|한파|악천후|(기상 ?)?악화|(인원 ?)?(미달|부족)|발령|나쁨) ?시' +

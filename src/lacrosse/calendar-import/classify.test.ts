@@ -14,6 +14,8 @@ test.each([
   'vs 가람 (우천 시 취소)',
   '훈련 - 비 오면 취소',
   '훈련 (우천 취소 가능)',
+  '훈련 (우천 시 연기)',
+  '연기된 경기 vs 가람',
   'Practice (cancelled if rain)',
   'Practice (if it rains, cancelled)',
   'Practice - may be postponed',
@@ -24,6 +26,7 @@ test.each([
 
 test.each([
   ['훈련 (우천 취소)', '훈련'],
+  ['vs 가람 (연기)', 'vs 가람'],
   ['5시 훈련 취소', '5시 훈련'],
   ['vs 수원시 취소', 'vs 수원시'],
   ['[취소] 훈련 (우천시 취소)', '훈련 (우천시 취소)'],
