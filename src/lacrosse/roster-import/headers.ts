@@ -26,8 +26,9 @@ export interface HeaderRow {
 
 /** The name header of our own export, whose cells are taken verbatim. */
 const VERBATIM_NAME_PATTERN = /^(name in app|앱표시이름)$/;
+/** "Son" counts only before another word, since it is also a family name. */
 const PLAYER_WORD =
-  '((player|athlete|participant|child|student|camper|son|daughter|kid)( ?s)?|선수|학생|자녀|참가자|아이|아동)';
+  '((player|athlete|participant|child|student|camper|son(?=s? )|daughter|kid)( ?s)?|선수|학생|자녀|참가자|아이|아동)';
 /** Marks a name column as the player's own, at the start or the end of its header. */
 const PLAYER_WORD_PATTERN = new RegExp(
   `^${PLAYER_WORD}( ?#?1(?= ))?(?= |name$|[가-힣]|$)|( of( the)? )?${PLAYER_WORD}$`,

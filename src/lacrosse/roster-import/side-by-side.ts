@@ -25,13 +25,13 @@ function removeSiblingIndex(label: string): string {
   return isPlayerHeader(plainLabel) ? plainLabel : label;
 }
 
-/** Name columns that repeat without a number, a position or a word such as "Child" are a parent's. */
-function describesPlayer(labels: string[]): boolean {
-  const mapping = mapHeader(labels);
-  return (
-    hasNameColumn(mapping) &&
-    ('number' in mapping || 'position' in mapping || labels.some(isPlayerHeader))
-  );
+/** Columns that repeat only the name, or only some of the fields of `firstLabels`, are a parent's. */
+function describesAnotherPlayer(labels: string[], firstLabels: string[]): boolean {
+  const mapping = mapHeader(labels.map(removeSiblingIndex));
+  if (!hasNameColumn(mapping)) return false;
+  const isSibling = labels.some((label) => removeSiblingIndex(label) !== label);
+  const repeatsFields = Object.keys(mapHeader(firstLabels)).every((field) => field in mapping);
+  return isSibling || (repeatsFields && ('number' in mapping || 'position' in mapping));
 }
 
 /**
@@ -39,23 +39,24 @@ function describesPlayer(labels: string[]): boolean {
  * "Child 1 Name, Child 2 Name".
  */
 export function stackRepeatedColumns(rows: string[][], headerIndex: number): string[][] {
-  const labels = rows[headerIndex].slice(0, HEADER_SEARCH_COLUMNS).map(removeSiblingIndex);
-  const keys = labels.map(normalizeHeader);
+  const labels = rows[headerIndex].slice(0, HEADER_SEARCH_COLUMNS);
+  const keys = labels.map(removeSiblingIndex).map(normalizeHeader);
   const columnsByLabel = uniq(keys).map((key) =>
     range(keys.length).filter((column) => keys[column] === key),
   );
   const selectGroup = (row: string[], groupIndex: number): string[] =>
     columnsByLabel.map((columns) => row[columns[groupIndex]] ?? '');
 
+  const header = selectGroup(labels, 0).map(removeSiblingIndex);
   let groupCount = 1;
-  while (describesPlayer(selectGroup(labels, groupCount))) groupCount += 1;
+  while (describesAnotherPlayer(selectGroup(labels, groupCount), header)) groupCount += 1;
   if (groupCount === 1) return rows;
 
   return range(groupCount).flatMap((groupIndex) => {
     const groupRows = rows.map((row) => selectGroup(row, groupIndex));
     return [
       ...groupRows.slice(0, headerIndex).filter(readSectionHeading),
-      selectGroup(labels, 0),
+      header,
       ...groupRows.slice(headerIndex + 1).filter(isFilled),
     ];
   });

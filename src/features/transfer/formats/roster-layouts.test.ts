@@ -58,8 +58,11 @@ describe('players side by side', () => {
     expect(listNames(text)).toEqual(['Sam Lee', 'Kit Moss', 'Al Lee']);
   });
 
-  test("name columns that repeat on their own are the parent's", () => {
-    expect(listNames('Number,First,Last,First,Last\n7,Sam,Lee,Pat,Dunn')).toEqual(['Sam Lee']);
+  test.each([
+    'First,Last,First,Last\nSam,Lee,Pat,Dunn',
+    'Name,Number,Position,Name,Number\nSam Lee,7,A,Pat Dunn,202-555-0100',
+  ])("the repeated columns of %j are the parent's", (text) => {
+    expect(listNames(text)).toEqual(['Sam Lee']);
   });
 });
 
@@ -71,6 +74,7 @@ describe('pasted lists', () => {
     ['Sam, Kit, Al\nJo, Bea', ['Sam', 'Kit', 'Al', 'Jo', 'Bea']],
     ['Attack: Sam Lee, Kit', ['Sam Lee', 'Kit']],
     ['Sam Lee, Kit Moss', ['Sam Lee', 'Kit Moss']],
+    ['Lee, Sam\nSon, Min', ['Sam Lee', 'Min Son']],
     ['Sam,Kit,Al', ['Sam', 'Kit', 'Al']],
     ['Sam Lee, Kit and Al Bo', ['Sam Lee', 'Kit', 'Al Bo']],
     ['Sam Lee; Kit Moss; Al Bo', ['Sam Lee', 'Kit Moss', 'Al Bo']],
