@@ -16,11 +16,15 @@ const SEPARATOR_PATTERN = /[,;|:\t()（）[\]]|\s[-–—/]|[-–—/]\s/;
 /** Fields joined without a space, as in "Sam Lee-7", "김민준/수비" and "김민준7". */
 const TIGHT_SEPARATOR_PATTERN = /(\p{L}{2})[/-](?=\d)|([\d가-힣])[/-](?=\p{L})|([가-힣])(?=\d)/gu;
 const SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv)\.?$/i;
-const CAPTAIN_PATTERN = /\((c|capt\.?|(co-)?captain|부?주장)\)|\b(co-|team )?captain\b|[©*]/gi;
+const CAPTAIN = '(co-|team |assistant )?captain';
+const CAPTAIN_PATTERN = new RegExp(
+  `\\((c|capt\\.?|${CAPTAIN}|부?주장)\\)|[,-] ${CAPTAIN}\\b|^${CAPTAIN}:|[©*]`,
+  'gi',
+);
 const LEADING_NUMBER_PATTERN = /^(?:#|no\.?)?\s*(\d{1,3})(?:번|[.)-]|\s|(?=[가-힣]))\s*/i;
 const TRAILING_NUMBER_PATTERN = /(?:\s*#\s*|\s+(?:no\. ?|number )?)(\d{1,3})번?(?=[\s,;(]|$)/i;
 const GRADE_PATTERN =
-  /\d+ ?(학번|학년|년생|기|세)(?![가-힣])|\b\d+(st|nd|rd|th)( grade)?\b|\bgrade \d+/gi;
+  /\d+ ?(학번|학년|년생|기|세)(?![가-힣])|(^|[^가-힣])[초중고][1-6]\b|\b\d+(st|nd|rd|th)( grade)?\b|\bgrade \d+/gi;
 /** One word, or one after particles, as in "Lee" and "De La Cruz". */
 const FAMILY_NAME_PATTERN = /^((van|von|de[lnr]?|d[aiu]|dos|l[ae]|st\.?) )*\S+$/i;
 const HANGUL_PATTERN = /^[가-힣]+$/;

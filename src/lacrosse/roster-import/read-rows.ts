@@ -27,8 +27,8 @@ export interface SourceRow extends ParsedName {
 /** A role typed after a name, as in "Pat Lee (parent)" and "김철수 학부모". */
 const GUARDIAN_SUFFIX_PATTERN =
   /(([(,;/]| -) ?(parent|guardian|mother|father|mom|dad)s?|[( ](학부모|보호자))\)?$/i;
-/** The end of a message around a pasted list, as in "Thanks!" and "감사합니다". */
-const SENTENCE_END_PATTERN = /(!|니다|[세네어에]요)[.~^ ]*$/;
+/** The end of a sentence around a pasted list, as in "Thanks!" and "감사합니다". */
+const SENTENCE_END_PATTERN = /!|(니다|[세네어에]요)[.~^ ]*$/;
 /** A jersey number in a name cell. A bare number after the name can be an age, and does not count. */
 const NUMBERED_NAME_PATTERN = /^\d{1,2} |#\d|\d번/;
 const PLAYERS_HEADING_PATTERN = /^(players|선수):?$/i;

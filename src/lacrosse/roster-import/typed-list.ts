@@ -40,7 +40,7 @@ const LABELLED_LINE_PATTERN = /^([^:]{1,30}):(.+)$/;
 const LIST_LABEL_PATTERN = /^(players?|names?|선수|이름)$/i;
 /** Words that describe the person before them. */
 const DESCRIPTION_PATTERN =
-  /^((co-)?captain|freshman|sophomore|junior|senior|fr|so|lefty|righty|부?주장|(왼|오른)손(잡이)?|\S+학교)\.?$/i;
+  /^((co-)?captain|freshman|sophomore|junior|senior|fr|so|lefty|righty|injured|maybe|부?주장|(왼|오른)손(잡이)?|\S+학교)\.?$/i;
 const FULL_NAME_PATTERN = /^\p{Lu}\S* .*\p{Lu}|^[가-힣]{2,}$/u;
 const KOREAN_FULL_NAME_PATTERN = /^(?!(남궁|황보|제갈|선우|독고|사공|서문)$)[가-힣]{2,}$/;
 

@@ -26,7 +26,7 @@ const POSITION_PHRASES: [RegExp, string][] = [
 /** A refused position in a form's free-text answer, as in "anything but goalie". */
 const NEGATION_PATTERN = /\b(any\w* but|except|not|no) (an? )?\w+|[가-힣]+ ?(빼고|제외|말고)/gi;
 /** Parts of a sentence that look like abbreviations, as in "I'm", "she'd", "a little" and "at camp". */
-const FALSE_ABBREVIATION_PATTERN = /\b['’][dm]\b|\b[aA]t? (?!or\b|and\b)(?=[a-z]{2})/g;
+const FALSE_ABBREVIATION_PATTERN = /\b['’][dm]\b|\bat? (?!or\b|and\b)(?=[a-z]{2})/g;
 
 const STAFF_PATTERN =
   /\b(coach(es)?|manager|trainer|staff|director|coordinator|volunteer|team (mom|dad|parent))\b|감독|코치|매니저|트레이너|스태프/i;

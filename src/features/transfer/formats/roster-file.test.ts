@@ -127,6 +127,7 @@ test.each([
   ['A/M', 'AM'],
   ['N/A', ''],
   ['a or m', 'AM'],
+  ['A mostly', 'A'],
   ['Anything but goalie', ''],
   ['골리 빼고 다', ''],
   ["I'm not sure", ''],

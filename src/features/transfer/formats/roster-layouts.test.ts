@@ -91,6 +91,7 @@ describe('pasted lists', () => {
     ['Garcia Lopez, Ana', 'Ana Garcia Lopez'],
     ['김, 민준', '김민준'],
     ['7 Sam Lee, attack, Boston', 'Sam Lee'],
+    ['Sam Lee, Injured', 'Sam Lee'],
     ['Sam Lee, new this year', 'Sam Lee'],
   ])('reads "%s" as one player', (text, expected) => {
     expect(listNames(text)).toEqual([expected]);
@@ -127,6 +128,7 @@ describe('pasted lists', () => {
     ['Sam Lee No. 7 A', '7 Sam Lee A'],
     ['7 Sam, captain, A', '7 Sam A'],
     ['김민준/7/공격', '7 김민준 A'],
+    ['김민준 중2 7번 공격', '7 김민준 A'],
     ['김민준7 공격', '7 김민준 A'],
     ['Name,Position\nSam Lee #7,A', '7 Sam Lee A'],
     ['Name,Position\n7 Sam Lee,A', '7 Sam Lee A'],
@@ -155,7 +157,7 @@ describe('a list from a group chat', () => {
     expect(listNames('🥍 Sam Lee ✅\n2. @Kit Moss')).toEqual(['Sam Lee', 'Kit Moss']);
   });
 
-  test.each(['Thanks!', '감사합니다.', '안녕하세요~'])(
+  test.each(['Thanks!', 'Hi all! Here is Saturday', '감사합니다.', '안녕하세요~'])(
     'the message "%s" starts unticked',
     (message) => {
       expect(listNames(`Sam Lee\n${message}`)).toEqual(['Sam Lee']);
@@ -172,6 +174,8 @@ describe.each([
   ['Al Bo (Mar 3, 2012)', 'Al Bo'],
   ['Al Bo - DOB: 3-Mar-12', 'Al Bo'],
   ['Al Bo (mom (202) 555-0100)', 'Al Bo'],
+  ['Al Bo (team captain)', 'Al Bo'],
+  ['Al Bo - Captain', 'Al Bo'],
   ['May Lee', 'May Lee'],
 ])('the name "%s"', (text, name) => {
   test(`is stored as "${name}" from a table`, () => {
