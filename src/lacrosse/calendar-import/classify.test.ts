@@ -56,6 +56,7 @@ test.each([
   ['vs Foxes 5:30pm', 'Foxes'],
   ['vs 가람 연습경기', '가람'],
   ['Game @ Memorial Field', ''],
+  ['Herons vs Central Gym', 'Central Gym'],
   ['Herons - Game', ''],
 ])('"%s" is a game against "%s"', (summary, opponent) => {
   expect(classifySummary(summary)).toMatchObject({ type: 'game', opponent });

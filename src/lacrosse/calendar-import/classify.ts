@@ -81,7 +81,7 @@ function isOurSideLast([left, right]: Sides, ourNames: string[]): boolean {
 function chooseOpponent(sides: Sides, ourNames: string[]): string {
   const [left, right] = sides;
   const opponent = isOurSideLast(sides, ourNames) ? left : right;
-  return UNNAMED_PATTERN.test(opponent) || VENUE_PATTERN.test(opponent) ? '' : opponent;
+  return UNNAMED_PATTERN.test(opponent) ? '' : opponent;
 }
 
 function canBeTeamName(text: string): boolean {
@@ -90,6 +90,7 @@ function canBeTeamName(text: string): boolean {
     GAME_PATTERN,
     OTHER_PATTERN,
     NON_TEAM_PATTERN,
+    VENUE_PATTERN,
     UNNAMED_PATTERN,
     AWAY_PATTERN,
     SENTENCE_CASE_PATTERN,
@@ -172,13 +173,13 @@ function guessType(
   // Keywords count only before the separator: in "Owls at Camp Hill" the rest is a team's name.
   const [subject] = title.split(separator);
   const dashOpponent = isVersus || isRepeating ? '' : findDashOpponent(fullTitle, ourNames);
-  const game = {
-    type: 'game',
-    opponent: dashOpponent || (sides ? chooseOpponent(sides, ourNames) : findNamedOpponent(title)),
-  } as const;
+  const opponent =
+    dashOpponent || (sides ? chooseOpponent(sides, ourNames) : findNamedOpponent(title));
+  const isVenue = !isVersus && VENUE_PATTERN.test(opponent);
+  const game = { type: 'game', opponent: isVenue ? '' : opponent } as const;
   const hasOurSide = sides?.some((side) => side === '' || isOurTeam(side, ourNames));
 
-  if (/^bye( week)?$/i.test(game.opponent)) return { type: null, opponent: '' };
+  if (/^bye( week)?$/i.test(opponent)) return { type: null, opponent: '' };
   if (TRAINING_PATTERN.test(category)) return { type: 'training', opponent: '' };
   if (GAME_PATTERN.test(category) || (isVersus && sides && isOurTeam(sides[1], ourNames)))
     return game;
