@@ -10,8 +10,8 @@ import {
 } from './headers';
 import { parseTypedLine } from './name-text';
 import type { RosterTable } from './sections';
-import { parseNumberCell } from './vocabulary';
 
+const NAME_SAMPLE_SIZE = 20;
 /** Values that answer "Player?" rather than name one, including a blank and a mark such as "X". */
 const FLAG_PATTERN =
   /^(.?|yes|no|true|false|new|returning|son|daughter|아니[오요]|신규|기존|아들)$/i;
@@ -23,8 +23,8 @@ export function listCells(rows: string[][], column: number): string[] {
 
 /** Names are mostly distinct, unlike flags and categories, and have no digits, unlike IDs. */
 function areNames(cells: string[]): boolean {
-  const names = cells.map((cell) => parseTypedLine(cell).name);
-  return uniq(names).filter((name) => !FLAG_PATTERN.test(name)).length > cells.length / 2;
+  const names = cells.slice(0, NAME_SAMPLE_SIZE).map((cell) => parseTypedLine(cell).name);
+  return uniq(names).filter((name) => !FLAG_PATTERN.test(name)).length > names.length / 2;
 }
 
 /** Beside a "Child" column that holds names, the plain name and role columns describe the parent. */
