@@ -1,10 +1,15 @@
 const MINUS_SIGN = '\u2212';
 const FIRST_FULL_WIDTH_CODE_POINT = 0x1100;
 const MAX_FILE_NAME_LENGTH = 60;
+const EMOJI_PATTERN = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D/gu;
 
 /** Trims, collapses whitespace and normalises to NFC, so that a Hangul syllable is one code point. */
 export function normalizeText(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+export function removeEmoji(text: string): string {
+  return text.replace(EMOJI_PATTERN, '');
 }
 
 export function countCodePoints(text: string): number {

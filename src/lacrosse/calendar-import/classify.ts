@@ -1,7 +1,7 @@
 import { countBy, sortBy, uniq } from 'es-toolkit/array';
 
 import { MAX_LINE_LENGTH } from '@/constants/limits';
-import { normalizeText, sliceCodePoints } from '@/lib/text';
+import { normalizeText, removeEmoji, sliceCodePoints } from '@/lib/text';
 
 import type { EventType } from '../schedule';
 import { isCancelledTitle, removeCancellation, removeCancellationRemarks } from './cancellation';
@@ -19,7 +19,6 @@ export interface Classification {
 
 type Sides = [left: string, right: string];
 
-const EMOJI_PATTERN = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF]|\uFE0F|\u200D/gu;
 const TRAINING_PATTERN =
   /practi[cs]e(?! (game|match))|trainings?\b|camp\b|\b(workouts?|conditioning|skills|drills|tryouts?|wall ?ball|walk-?through)\b|훈련|연습(?! ?(경기|게임|시합))|트레이닝|운동(?!장)/i;
 const GAME_PATTERN =
@@ -52,7 +51,7 @@ function trimPunctuation(text: string): string {
 }
 
 function normalizeSummary(summary: string): string {
-  return normalizeText(sliceCodePoints(summary, MAX_LINE_LENGTH).replace(EMOJI_PATTERN, ''));
+  return normalizeText(removeEmoji(sliceCodePoints(summary, MAX_LINE_LENGTH)));
 }
 
 function cleanTitle(summary: string): string {

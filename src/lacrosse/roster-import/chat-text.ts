@@ -1,3 +1,5 @@
+import { removeEmoji } from '@/lib/text';
+
 const TIME = '\\d{1,2}:\\d\\d';
 const DATE = '\\d{1,4}[./년-] ?\\d{1,2}[./월-] ?\\d{1,4}[.일]?';
 const BRACKETED_TIME = `\\[[^\\]]{0,30}${TIME}[^\\]]{0,20}\\]`;
@@ -14,14 +16,11 @@ const MESSAGE_PREFIX_PATTERN = new RegExp(
   ].join('|'),
   'i',
 );
-const EMOJI_PATTERN = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D/gu;
 const MENTION_SIGN_PATTERN = /(^| )@(?=\p{L})/gu;
 
 /** Removes what a group chat adds to a line: the sender and time, emoji and the "@" of a mention. */
 export function removeChatMarkup(line: string): string {
-  return line
-    .replace(MESSAGE_PREFIX_PATTERN, '')
-    .replace(EMOJI_PATTERN, '')
+  return removeEmoji(line.replace(MESSAGE_PREFIX_PATTERN, ''))
     .replace(MENTION_SIGN_PATTERN, '$1')
     .trim();
 }
