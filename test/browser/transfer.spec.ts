@@ -69,9 +69,7 @@ test('the results spreadsheet keeps a formula as text and a difference as a numb
   );
 });
 
-test('a backup brings everything back after deleting all data, and the restore can be undone', async ({
-  page,
-}) => {
+test('a backup brings everything back after deleting all data', async ({ page }) => {
   await importRoster(page, 'GAM');
   await enterResult(page, 'Foxes', 3, 1);
   await tapEach(page, 'tab-team', 'open-settings');
@@ -86,6 +84,15 @@ test('a backup brings everything back after deleting all data, and the restore c
   await expectTexts(page, { 'count-players': '3', 'count-results': '1' });
   await tapEach(page, 'confirm', 'tab-stats');
   await expectTexts(page, { 'stat-for': '3' });
-  await tapEach(page, 'tab-team', 'open-settings', 'backup-undo', 'confirm');
-  await expect(findFirst(page, 'setup-name')).toBeVisible();
+});
+
+test('a restore can be undone', async ({ page }) => {
+  await tapEach(page, 'open-settings');
+  const backup = await downloadFile(page, 'backup-save');
+  await tapEach(page, 'back');
+  await importRoster(page, 'GAM');
+  await tapEach(page, 'open-settings');
+  await uploadFile(page, 'backup-restore', backup);
+  await tapEach(page, 'confirm', 'backup-undo', 'confirm', 'back');
+  await expect(findFirst(page, 'roster-3')).toBeVisible();
 });

@@ -7,13 +7,15 @@ import {
   addResult,
   buildBoard,
   buildContext,
+  openTestConnection,
   openTestDatabase,
   populateTeam,
 } from '@test/support/database';
 import { generateMutations } from '@test/support/mutations';
 
 import { saveBoard } from '../boards';
-import { readSettings, updateSettings } from '../settings';
+import { openDatabase } from '../open';
+import { findRestorePointDate, readSettings, updateSettings } from '../settings';
 import { readWorkspace } from '../workspace';
 import { createBackup } from './create';
 import { BACKUP_TABLES } from './format';
@@ -90,6 +92,13 @@ test('a restore can be undone', async () => {
   await runInBulk(restoreBackup, parseBackup((await openPopulatedDatabase()).text), NOW);
   await runInBulk(undoRestore);
   expect(await dumpTables(connection)).toEqual(expected);
+});
+
+test('a restore into an app without a team offers no undo', async () => {
+  const database = await openDatabase(await openTestConnection());
+  const backup = parseBackup((await openPopulatedDatabase()).text);
+  await database.writeInBulk((session) => restoreBackup(session, backup, NOW));
+  expect(await database.read(findRestorePointDate)).toBeNull();
 });
 
 test.each([

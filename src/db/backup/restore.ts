@@ -8,6 +8,7 @@ import { replaceAllData } from '../reset';
 import { requireRow } from '../rows';
 import { restorePoints } from '../schema';
 import { updateSettings } from '../settings';
+import { listTeams } from '../teams';
 import { buildBackupExpression } from './create';
 import {
   BACKUP_TABLES,
@@ -61,7 +62,7 @@ async function loadBackup(
   );
 }
 
-/** Replaces all data with `backup`, and keeps the replaced data as the restore point. */
+/** Replaces all data with `backup`, and keeps any replaced teams as the restore point. */
 export async function restoreBackup(
   session: Session,
   backup: Backup,
@@ -69,9 +70,10 @@ export async function restoreBackup(
   onProgress?: ProgressListener,
 ): Promise<void> {
   await session.delete(restorePoints);
-  await session
-    .insert(restorePoints)
-    .values({ createdAt: now.toISOString(), backup: buildBackupExpression(now) });
+  if ((await listTeams(session)).length > 0)
+    await session
+      .insert(restorePoints)
+      .values({ createdAt: now.toISOString(), backup: buildBackupExpression(now) });
   await loadBackup(session, backup, onProgress);
   await updateSettings(session, { lastBackupAt: backup.createdAt });
 }
