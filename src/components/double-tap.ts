@@ -2,7 +2,8 @@ import type { GestureResponderEvent } from 'react-native';
 
 import { measureDistance, type Point } from '@/lib/geometry';
 
-const MAX_INTERVAL_MS = 220;
+/** Android's double-tap timeout. */
+const MAX_INTERVAL_MS = 300;
 const MAX_DISTANCE = 28;
 /** A shorter touch is synthesised, for example by assistive technology, and is never a slip. */
 const MIN_FINGER_CONTACT_MS = 20;

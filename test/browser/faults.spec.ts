@@ -193,3 +193,11 @@ test('a double tap advances one period', async ({ page }) => {
   await doubleTap(page, 'period-next');
   await expectTexts(page, { period: 'Q2' });
 });
+
+test('the second tap of a double tap does not close the sheet that the first opened', async ({
+  page,
+}) => {
+  await setUpTeam(page);
+  await doubleTap(page, 'open-teams', 'add-team');
+  await expect(findFirst(page, 'add-team')).toBeVisible();
+});

@@ -10,6 +10,7 @@ import { useSlideUpStyle } from '@/hooks/use-slide-up-style';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { Deferred } from '../Deferred';
+import { consumeSecondTap, trackTouchEnd, trackTouchStart } from '../double-tap';
 import { NoticeHost } from '../NoticeHost';
 
 export const SheetContext = createContext({ titleId: '', closeSheet: (): void => undefined });
@@ -52,12 +53,18 @@ export function SheetPanel({
   const closeSheet = useLatestCallback(onClose);
   useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
 
+  function handleScrimPress(): void {
+    if (!consumeSecondTap()) closeSheet();
+  }
+
   return (
     <>
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={closeSheet}
+        onTouchStart={trackTouchStart}
+        onTouchEnd={trackTouchEnd}
+        onPress={handleScrimPress}
         testID="sheet-scrim"
         style={styles.scrim}
       />

@@ -44,7 +44,6 @@ export function RatingPad({ player, rating, onRate }: RatingPadProps): ReactElem
               label={String(value)}
               isSelected={value === rating}
               onPress={() => onRate(value)}
-              isRepeatable
               testID={`rating-value-${value}`}
               style={layout.fill}
             />
