@@ -13,8 +13,14 @@ import { IconButton } from './IconButton';
 import { layout } from './layout-styles';
 import { Touchable } from './Touchable';
 
+interface NoticeHostProps {
+  edge: 'top' | 'bottom';
+  /** Additional distance from the edge. */
+  offset?: number;
+}
+
 /** Shows the toast and the failed-write notice at one edge of its parent. */
-export function NoticeHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
+export function NoticeHost({ edge, offset }: NoticeHostProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const toast = useNotices((state) => state.toast);
@@ -26,7 +32,7 @@ export function NoticeHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
   }
 
   return (
-    <View style={[styles.host, styles[edge]]}>
+    <View style={[styles.host, styles[edge], { marginVertical: offset }]}>
       {failedCount > 0 && (
         <View testID="write-failed" style={[styles.notice, styles.failure]}>
           <AlertText variant="label" style={layout.fill}>
@@ -42,16 +48,12 @@ export function NoticeHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement {
         </View>
       )}
       {toast && (
-        <View style={[styles.notice, styles.toast, !toast.action && styles.passThrough]}>
-          <AppText
-            variant="label"
-            color="onInk"
-            role="status"
-            testID="toast"
-            style={styles.message}
-          >
-            {toast.message}
-          </AppText>
+        <View style={[styles.notice, styles.toast]}>
+          <View style={styles.messageBox}>
+            <AppText variant="label" color="onInk" role="status" testID="toast">
+              {toast.message}
+            </AppText>
+          </View>
           {toast.action && (
             <Touchable onPress={runToastAction} testID="toast-action" style={styles.action}>
               <AppText variant="strong" color="onInk" style={styles.actionLabel}>
@@ -91,9 +93,14 @@ const useStyles = createThemedStyles((colors) =>
       borderColor: colors.negative,
       backgroundColor: colors.negativeFill,
     },
-    toast: { backgroundColor: colors.ink },
-    passThrough: { pointerEvents: 'none' },
-    message: { flexShrink: 1, paddingHorizontal: SPACE.lg, paddingVertical: 10 },
+    // Only the action takes touches; the rest pass through to the screen.
+    toast: { backgroundColor: colors.ink, pointerEvents: 'box-none' },
+    messageBox: {
+      flexShrink: 1,
+      paddingHorizontal: SPACE.lg,
+      paddingVertical: 10,
+      pointerEvents: 'none',
+    },
     action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingRight: SPACE.lg },
     actionLabel: { textDecorationLine: 'underline' },
   }),

@@ -21,16 +21,22 @@ interface ScreenProps extends ScreenHeaderProps {
   body?: 'scroll' | 'form' | 'fixed';
   banner?: ReactNode;
   dock?: ReactNode;
+  /** The height of any controls at the bottom of the body, which a toast must not cover. */
+  noticeOffset?: number;
   children?: ReactNode;
 }
 
-function ScreenNotices(): ReactNode {
+function ScreenNotices({ offset }: { offset?: number }): ReactNode {
   const isFocused = useIsFocused();
   const isTopmost = useNotices((state) => isFocused && state.openSheetCount === 0);
-  return isTopmost && <NoticeHost edge="bottom" />;
+  return isTopmost && <NoticeHost edge="bottom" offset={offset} />;
 }
 
-function ScreenBody({ body, children }: Pick<ScreenProps, 'body' | 'children'>): ReactElement {
+function ScreenBody({
+  body,
+  noticeOffset,
+  children,
+}: Pick<ScreenProps, 'body' | 'noticeOffset' | 'children'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollProps = {
@@ -56,7 +62,7 @@ function ScreenBody({ body, children }: Pick<ScreenProps, 'body' | 'children'>):
   return (
     <>
       {body === 'scroll' ? <ScrollView {...scrollProps} /> : children}
-      <ScreenNotices />
+      <ScreenNotices offset={noticeOffset} />
     </>
   );
 }
@@ -66,6 +72,7 @@ export function Screen({
   body = 'scroll',
   banner,
   dock,
+  noticeOffset,
   children,
   ...header
 }: ScreenProps): ReactElement {
@@ -85,7 +92,11 @@ export function Screen({
         <ScreenHeader {...header} />
         {banner}
         <View style={layout.fill}>
-          {showsBody && <ScreenBody body={body}>{children}</ScreenBody>}
+          {showsBody && (
+            <ScreenBody body={body} noticeOffset={noticeOffset}>
+              {children}
+            </ScreenBody>
+          )}
         </View>
         {body === 'form' ? (
           <KeyboardStickyView offset={{ opened: insets.bottom }}>{dockView}</KeyboardStickyView>

@@ -23,6 +23,14 @@ async function openLineup(page, options) {
   await tapEach(page, 'tab-lineup');
 }
 
+test('Auto can be undone after it moves a player who was placed by hand', async ({ page }) => {
+  await openLineup(page);
+  await tapEach(page, 'bench-2');
+  await findAll(page, 'empty-slot').filter({ hasText: 'G' }).click();
+  await tapEach(page, 'lineup-auto', 'toast-action');
+  await expect(findAll(page, /^placed-/)).toHaveCount(1);
+});
+
 test('a touch drag from the bench keeps the token under the finger, lights the target and fills it', async ({
   page,
 }) => {

@@ -70,6 +70,7 @@ function OpenBoard({ stored }: { stored: BoardDraft | null }): ReactElement {
       subtitle={draft.boardId && draft.hasUnsavedChanges ? t('board.unsavedChanges') : undefined}
       onTitlePress={() => openPage('menu')}
       titleTestID="board-menu"
+      noticeOffset={TOUCH_TARGET}
       actions={
         <Chip
           icon="bookmark-outline"

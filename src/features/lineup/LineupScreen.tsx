@@ -22,6 +22,7 @@ import {
 import { findById } from '@/lib/collections';
 import { joinDetails } from '@/lib/text';
 
+import { BENCH_HEIGHT } from './Bench';
 import { DockAction } from './DockAction';
 import { FormationsPage } from './FormationsPage';
 import { LineupEditor } from './LineupEditor';
@@ -51,7 +52,14 @@ export function LineupScreen(): ReactElement {
     const filled = { ...lineup, assignments: buildAutoAssignments(lineup.formation, roster) };
     editLineup(filled);
     const count = countEmptySlots(filled);
-    if (count > 0) showToast(t('lineup.unfilled', { count }));
+    const hasMovedPlayers = Object.entries(lineup.assignments).some(
+      ([slotKey, playerId]) => filled.assignments[slotKey] !== playerId,
+    );
+    const undo = hasMovedPlayers
+      ? { label: t('common.undo'), onPress: () => editLineup(lineup) }
+      : undefined;
+    if (count > 0) showToast(t('lineup.unfilled', { count }), undo);
+    else if (undo) showToast(t('lineup.replaced'), undo);
   };
 
   return (
@@ -65,6 +73,7 @@ export function LineupScreen(): ReactElement {
       )}
       onTitlePress={() => setPage('formations')}
       titleTestID="open-formations"
+      noticeOffset={BENCH_HEIGHT}
       actions={
         <SegmentedControl
           label={t('team.mode')}

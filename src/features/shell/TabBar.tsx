@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout-styles';
 import { Touchable } from '@/components/Touchable';
 import { useTranslator } from '@/hooks/use-language';
+import { hideToast } from '@/hooks/use-notices';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { ResumeStrip } from './ResumeStrip';
@@ -38,11 +39,17 @@ function TabButton({ name, isActive, onSelect }: TabButtonProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
   const color = isActive ? 'ink' : 'inkMuted';
+
+  function selectTab(): void {
+    hideToast();
+    onSelect(TAB_ROUTES[name]);
+  }
+
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
-      onPress={() => onSelect(TAB_ROUTES[name])}
+      onPress={selectTab}
       testID={`tab-${name}`}
       style={styles.tab}
     >

@@ -16,6 +16,7 @@ export const lineupStrings = {
     outOfPosition: 'Out of position',
     unfilled_one: '{{count}} slot unfilled',
     unfilled_other: '{{count}} slots unfilled',
+    replaced: 'Auto replaced the lineup',
     saveTitle: 'Save lineup',
     savedLineups: 'Saved lineups',
     noSavedLineups: 'Save a lineup to use it again on game day.',

@@ -18,6 +18,7 @@ export const lineupStrings: Translation<typeof english.lineupStrings> = {
     emptySlot: '빈 자리',
     outOfPosition: '다른 포지션',
     unfilled_other: '빈 자리 {{count}}개',
+    replaced: '라인업을 자동으로 다시 짰습니다',
     saveTitle: '라인업 저장',
     savedLineups: '저장한 라인업',
     noSavedLineups: '라인업을 저장하면 경기 날 다시 쓸 수 있습니다.',
