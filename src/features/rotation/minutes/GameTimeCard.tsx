@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmPage, Sheet } from '@/components/sheet';
-import { clearUndoStacks } from '@/hooks/use-game-log';
+import { clearUndoStacks } from '@/hooks/use-game-undo';
 import type { GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';

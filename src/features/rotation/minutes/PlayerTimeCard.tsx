@@ -86,7 +86,7 @@ export function PlayerTimeCard({ player }: { player: Player }): ReactNode {
                 title={getGameTitle(t, opponent)}
                 subtitle={joinDetails(
                   formatDate(t, parseStartAt(startAt), 'shortDate'),
-                  describePlayingTime(t, time),
+                  describePlayingTime(time),
                 )}
                 trailing={<MinutesLabel playedMs={time.playedMs} />}
               >

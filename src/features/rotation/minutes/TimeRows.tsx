@@ -1,6 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
 import { router } from 'expo-router';
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,13 +13,17 @@ import { useDeferredSlice } from '@/hooks/use-first-paint';
 import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers } from '@/hooks/use-players';
 import { formatMinutes } from '@/i18n/labels';
-import { ROLES } from '@/lacrosse/formats';
+import { ROLES, type Role } from '@/lacrosse/formats';
 import type { PlayingTime } from '@/lacrosse/game';
 import { findById } from '@/lib/collections';
 import { roundToMinutes } from '@/lib/dates';
 import { formatPercentage, joinDetails } from '@/lib/text';
 
 const FIRST_PAINT_ROW_COUNT = 7;
+
+function listPlayedRoles(time: PlayingTime): Role[] {
+  return ROLES.filter((role) => time.msByRole[role] > 0);
+}
 
 export function RoleMeter({
   time,
@@ -29,10 +32,9 @@ export function RoleMeter({
   time: PlayingTime;
   fullScaleMs: number;
 }): ReactElement {
-  const playedRoles = ROLES.filter((role) => time.msByRole[role] > 0);
   return (
     <Meter
-      segments={playedRoles.map((role) => ({
+      segments={listPlayedRoles(time).map((role) => ({
         fraction: time.msByRole[role] / fullScaleMs,
         color: ROLE_COLORS[role],
       }))}
@@ -40,12 +42,13 @@ export function RoleMeter({
   );
 }
 
-/** The share of time present, followed by the minutes per role. */
-export function describePlayingTime(t: TFunction, time: PlayingTime): string {
-  const roles = ROLES.filter((role) => time.msByRole[role] > 0).map(
-    (role) => `${role}\u00a0${roundToMinutes(time.msByRole[role])}`,
+/** The share of time present, followed by the roles, with their minutes if there are several. */
+export function describePlayingTime(time: PlayingTime): string {
+  const roles = listPlayedRoles(time);
+  const roleLabels = roles.map((role) =>
+    roles.length > 1 ? `${role}\u00a0${roundToMinutes(time.msByRole[role])}` : role,
   );
-  return joinDetails(formatPercentage(time.playedMs, time.presentMs), ...roles);
+  return joinDetails(formatPercentage(time.playedMs, time.presentMs), ...roleLabels);
 }
 
 /** One bar per player, most minutes first, divided by role. */
@@ -82,7 +85,7 @@ export function TimeRows({
               <PlayerRow
                 key={player.id}
                 player={player}
-                subtitle={describePlayingTime(t, time)}
+                subtitle={describePlayingTime(time)}
                 onPress={() => router.navigate(`/player/${player.id}`)}
                 trailing={
                   <MinutesLabel playedMs={time.playedMs} testID={`minutes-${player.number}`} />

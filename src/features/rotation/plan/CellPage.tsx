@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
 import { FormField } from '@/components/FormField';
@@ -78,6 +79,9 @@ export function CellPage({
         getLabel={getStateLabel}
         testID="pin"
       />
+      <AppText variant="detail" color="inkMuted">
+        {t('rotation.pinHint')}
+      </AppText>
       {partners.length > 0 && (
         <FormField label={t('rotation.swapWith')}>
           <PlayerGrid

@@ -1,16 +1,12 @@
 import { range } from 'es-toolkit/math';
-import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { AppText } from '@/components/AppText';
-import { layout } from '@/components/layout-styles';
-import { FIXED_COLORS, ROLE_COLORS } from '@/constants/colors';
-import { TOUCH_TARGET } from '@/constants/layout';
-import { FONT_FAMILIES } from '@/constants/typography';
+import { SPACE, TOUCH_TARGET } from '@/constants/layout';
 import { useDeferredSlice } from '@/hooks/use-first-paint';
 import { useTranslator } from '@/hooks/use-language';
-import { createThemedStyles } from '@/hooks/use-theme';
 import { formatMinutes, formatStamp, getPeriodLabel } from '@/i18n/labels';
 import { mapRoles, type Timing } from '@/lacrosse/formats';
 import { shortenName } from '@/lacrosse/names';
@@ -18,9 +14,10 @@ import type { PlayerDraft } from '@/lacrosse/roster';
 import { getShiftStamp } from '@/lacrosse/rotation';
 import { joinDetails } from '@/lib/text';
 
-import type { PlanCell, PlanRow } from './plan-rows';
+import { getMinPeriodWidth, GridCell } from './GridCell';
+import type { PlanRow } from './plan-rows';
 
-const HEADER_HEIGHT = 24;
+const NAMES_WIDTH = 86;
 const NAME_WIDTH_EM = 5;
 const FIRST_PAINT_ROW_COUNT = 11;
 
@@ -29,55 +26,11 @@ interface RotationGridProps {
   timing: Timing;
   shiftsPerPeriod: number;
   onPressCell: (playerId: string, shift: number) => void;
+  /** Scrolls with the rows, above them. */
+  children: ReactNode;
 }
-
-interface GridCellProps extends PlanCell {
-  player: PlayerDraft;
-  shift: number;
-  shiftLabel: string;
-  stateLabel: string;
-  startsPeriod: boolean;
-  onPress: RotationGridProps['onPressCell'];
-}
-
-/** A single text node, because a grid has hundreds of cells. */
-const GridCell = memo(function GridCell({
-  role,
-  isPresent,
-  isPinned,
-  isOutOfPosition,
-  player,
-  shift,
-  shiftLabel,
-  stateLabel,
-  startsPeriod,
-  onPress,
-}: GridCellProps): ReactElement {
-  const styles = useStyles();
-  if (!isPresent)
-    return <View style={[styles.cell, styles.away, startsPeriod && styles.periodStart]} />;
-  const symbol = `${role ?? ' '}${isOutOfPosition ? '!' : ''}`;
-  return (
-    <Text
-      role="button"
-      aria-label={joinDetails(player.name, shiftLabel, isOutOfPosition && symbol, stateLabel)}
-      onPress={() => onPress(player.id, shift)}
-      allowFontScaling={false}
-      testID={`cell-${player.number}-${shift}`}
-      style={[
-        styles.cell,
-        role && styles[role],
-        isPinned && styles.pinned,
-        startsPeriod && styles.periodStart,
-      ]}
-    >
-      {symbol}
-    </Text>
-  );
-});
 
 function PlayerLabel({ player, minutes }: { player: PlayerDraft; minutes: string }): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.name}>
       <AppText
@@ -97,94 +50,96 @@ function PlayerLabel({ player, minutes }: { player: PlayerDraft; minutes: string
   );
 }
 
+/** The names stay in view while the cells scroll sideways, and the periods while they scroll down. */
 export function RotationGrid({
   rows,
   timing,
   shiftsPerPeriod,
   onPressCell,
+  children,
 }: RotationGridProps): ReactElement {
   const t = useTranslator();
-  const styles = useStyles();
   const shownRows = useDeferredSlice(rows, FIRST_PAINT_ROW_COUNT);
+  const headerRef = useRef<ScrollView>(null);
   const handlePress = useLatestCallback(onPressCell);
   const shiftLabels = range(timing.periodCount * shiftsPerPeriod).map((shift) =>
     formatStamp(t, timing, getShiftStamp(timing, shiftsPerPeriod, shift)),
   );
   const stateLabels = { ...mapRoles((role) => t(`roles.${role}`)), bench: t('lineup.bench') };
   return (
-    <View style={styles.row}>
-      <View style={styles.names}>
-        {shownRows.map(({ player, playedMs }) => (
-          <PlayerLabel key={player.id} player={player} minutes={formatMinutes(t, playedMs)} />
-        ))}
+    <>
+      <View style={styles.header}>
+        <ScrollView
+          ref={headerRef}
+          horizontal
+          scrollEnabled={false}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.grow}
+        >
+          {range(1, timing.periodCount + 1).map((period) => (
+            <AppText
+              key={period}
+              variant="label"
+              color="inkMuted"
+              isCentered
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={[styles.grow, { width: getMinPeriodWidth(shiftsPerPeriod) }]}
+            >
+              {getPeriodLabel(t, timing, period)}
+            </AppText>
+          ))}
+        </ScrollView>
       </View>
-      <ScrollView horizontal contentContainerStyle={styles.grow}>
-        <View style={styles.grow}>
-          <View style={[styles.row, styles.header]}>
-            {range(1, timing.periodCount + 1).map((period) => (
-              <AppText
-                key={period}
-                variant="label"
-                color="inkMuted"
-                isCentered
-                maxFontSizeMultiplier={1.2}
-                style={layout.fill}
-              >
-                {getPeriodLabel(t, timing, period)}
-              </AppText>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {children}
+        <View style={styles.row}>
+          <View style={styles.names}>
+            {shownRows.map(({ player, playedMs }) => (
+              <PlayerLabel key={player.id} player={player} minutes={formatMinutes(t, playedMs)} />
             ))}
           </View>
-          {shownRows.map(({ player, cells }) => (
-            <View key={player.id} style={styles.row}>
-              {cells.map((cell, shift) => (
-                <GridCell
-                  key={shift}
-                  {...cell}
-                  player={player}
-                  shift={shift}
-                  shiftLabel={shiftLabels[shift]}
-                  stateLabel={joinDetails(
-                    stateLabels[cell.role ?? 'bench'],
-                    cell.isOutOfPosition && t('lineup.outOfPosition'),
-                  )}
-                  startsPeriod={shift % shiftsPerPeriod === 0}
-                  onPress={handlePress}
-                />
+          <ScrollView
+            horizontal
+            onScroll={({ nativeEvent }) =>
+              headerRef.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
+            }
+            scrollEventThrottle={16}
+            contentContainerStyle={styles.grow}
+          >
+            <View style={styles.grow}>
+              {shownRows.map(({ player, cells }) => (
+                <View key={player.id} style={styles.row}>
+                  {cells.map((cell, shift) => (
+                    <GridCell
+                      key={shift}
+                      {...cell}
+                      player={player}
+                      shift={shift}
+                      shiftLabel={shiftLabels[shift]}
+                      stateLabel={joinDetails(
+                        stateLabels[cell.role ?? 'bench'],
+                        cell.isOutOfPosition && t('lineup.outOfPosition'),
+                      )}
+                      startsPeriod={shift % shiftsPerPeriod === 0}
+                      onPress={handlePress}
+                    />
+                  ))}
+                </View>
               ))}
             </View>
-          ))}
+          </ScrollView>
         </View>
       </ScrollView>
-    </View>
+    </>
   );
 }
 
-const useStyles = createThemedStyles((colors) =>
-  StyleSheet.create({
-    ...mapRoles((role) => ({ backgroundColor: ROLE_COLORS[role] })),
-    row: { flexDirection: 'row' },
-    grow: { flexGrow: 1 },
-    header: { height: HEADER_HEIGHT },
-    names: { width: 86, paddingTop: HEADER_HEIGHT },
-    name: { height: TOUCH_TARGET, justifyContent: 'center' },
-    cell: {
-      flexGrow: 1,
-      width: 26,
-      height: TOUCH_TARGET - 2,
-      margin: 1,
-      overflow: 'hidden',
-      borderRadius: 6,
-      borderWidth: 3,
-      borderColor: 'transparent',
-      backgroundColor: colors.fill,
-      color: FIXED_COLORS.white,
-      fontFamily: FONT_FAMILIES.heavy,
-      fontSize: 13,
-      lineHeight: TOUCH_TARGET - 8,
-      textAlign: 'center',
-    },
-    periodStart: { marginLeft: 5 },
-    pinned: { borderColor: colors.ink },
-    away: { opacity: 0 },
-  }),
-);
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  grow: { flexGrow: 1 },
+  header: { marginLeft: SPACE.lg + NAMES_WIDTH, marginRight: SPACE.lg, paddingVertical: SPACE.xs },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  names: { width: NAMES_WIDTH },
+  name: { height: TOUCH_TARGET, justifyContent: 'center' },
+});

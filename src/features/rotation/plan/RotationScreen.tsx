@@ -1,4 +1,5 @@
 import { use, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -8,6 +9,7 @@ import { ExportPage } from '@/components/export';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Sheet, useDiscardGuard } from '@/components/sheet';
+import { SPACE } from '@/constants/layout';
 import { useDraft } from '@/hooks/use-draft';
 import { ScenePaintedContext } from '@/hooks/use-first-paint';
 import type { GameRecord } from '@/hooks/use-games';
@@ -84,10 +86,18 @@ function RotationEditor({
 
   return (
     <Screen
+      body="fixed"
       title={t('rotation.title')}
       subtitle={t('rotation.shiftLength', {
         length: formatDuration(game.timing.periodMs / plan.shiftsPerPeriod),
       })}
+      banner={
+        rows.length > 0 && (
+          <AppText variant="detail" color="inkMuted" style={styles.hint}>
+            {t('rotation.hint')}
+          </AppText>
+        )
+      }
       actions={
         <IconButton
           icon="share-outline"
@@ -116,18 +126,14 @@ function RotationEditor({
       {rows.length === 0 ? (
         <EmptyState title={t('team.emptyTitle')} message={t('rotation.noPlayers')} />
       ) : (
-        <>
+        <RotationGrid
+          rows={rows}
+          timing={game.timing}
+          shiftsPerPeriod={plan.shiftsPerPeriod}
+          onPressCell={(playerId, shift) => setPage({ playerId, shift })}
+        >
           <PlanWarnings rows={rows} slotCount={game.slots.length} />
-          <RotationGrid
-            rows={rows}
-            timing={game.timing}
-            shiftsPerPeriod={plan.shiftsPerPeriod}
-            onPressCell={(playerId, shift) => setPage({ playerId, shift })}
-          />
-          <AppText variant="detail" color="inkMuted">
-            {t('rotation.hint')}
-          </AppText>
-        </>
+        </RotationGrid>
       )}
       {page && (
         <Sheet onClose={() => setPage(null)}>
@@ -190,3 +196,7 @@ function PlanWarnings({ rows, slotCount }: { rows: PlanRow[]; slotCount: number 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+});
