@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { completeRegulation, createMatchEvent, getAttendance } from '@/lacrosse/game';
 import { listAssignedIds } from '@/lacrosse/lineup';
-import { expandPlan, type RotationPlan } from '@/lacrosse/rotation';
+import { creditPlannedGoalies, expandPlan, type RotationPlan } from '@/lacrosse/rotation';
 import { RuleViolationError } from '@/lacrosse/rule-violation';
 
 import { addAppearances } from './appearances';
@@ -25,27 +25,29 @@ export async function saveRotationPlan(
   else await session.delete(rotationPlans).where(eq(rotationPlans.gameId, gameId));
 }
 
-/** Replaces the starters and substitutions of a final game with those of its plan. */
+/** Replaces the starters, substitutions and goalies of a final game with those of its plan. */
 export async function recordPlayedAsPlanned(
   session: Session,
   teamId: string,
   gameId: string,
   { id, now }: WriteContext,
 ): Promise<void> {
-  const { game, plan, attendance } = await readGameRecord(session, teamId, gameId);
+  const record = await readGameRecord(session, teamId, gameId);
+  const { game, plan, attendance } = record;
   if (!plan) throw new RuleViolationError('recordNotFound');
   const presentIds = (await listPlayers(session, teamId))
     .map((player) => player.id)
     .filter((playerId) => !getAttendance(attendance, playerId).absent);
   const { starters, substitutions } = expandPlan(game, plan, presentIds);
+  const plannedEvents = substitutions.map((fields, index) =>
+    createMatchEvent(`${id}-${index}`, now.getTime(), {
+      ...fields,
+      batchId: `${id}-shift-${fields.shift}`,
+    }),
+  );
   await writeLogChange(session, gameId, (log) => ({
     removedIds: log.filter((event) => event.slotKey !== null).map((event) => event.id),
-    saved: substitutions.map((fields, index) =>
-      createMatchEvent(`${id}-${index}`, now.getTime(), {
-        ...fields,
-        batchId: `${id}-shift-${fields.shift}`,
-      }),
-    ),
+    saved: [...plannedEvents, ...creditPlannedGoalies(record, plan, presentIds)],
   }));
   await session
     .update(games)

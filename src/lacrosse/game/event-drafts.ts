@@ -1,5 +1,5 @@
 import { getLastRecordedPeriod, readClock } from './clock';
-import { isPenaltyKind, type EventKind } from './event-kinds';
+import { isCreditedToGoalie, isPenaltyKind, type EventKind } from './event-kinds';
 import { createMatchEvent, listEarlierEvents } from './log';
 import { findGoalieId, findGoalSlotKey, getSubstitutionStamp } from './on-field';
 import { listPenaltyOptions } from './penalties';
@@ -43,10 +43,6 @@ export function listAssistableGoals(log: MatchEvent[], assistId?: string): Match
   const others = log.filter((event) => event.id !== assistId);
   const assistedIds = new Set(others.map((event) => event.goalId));
   return others.filter((event) => event.kind === 'goal' && !assistedIds.has(event.id));
-}
-
-function isCreditedToGoalie(kind: EventKind): boolean {
-  return kind === 'save' || kind === 'oppgoal';
 }
 
 /**

@@ -49,3 +49,7 @@ export const EVENT_KINDS = Object.keys(RULES) as [EventKind, ...EventKind[]];
 export function isPenaltyKind(kind: EventKind): boolean {
   return kind === 'penalty' || kind === 'opppenalty';
 }
+
+export function isCreditedToGoalie(kind: EventKind): boolean {
+  return kind === 'save' || kind === 'oppgoal';
+}

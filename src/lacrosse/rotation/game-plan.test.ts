@@ -1,7 +1,7 @@
 import { chunk, uniq, without } from 'es-toolkit/array';
 
 import { MINUTE_MS } from '@/lib/dates';
-import { buildGame, buildRoster, buildStamp } from '@test/support/builders';
+import { buildEvent, buildGame, buildLog, buildRoster, buildStamp } from '@test/support/builders';
 
 import { createFullAttendance } from '../game';
 import { listAssignedIds } from '../lineup';
@@ -11,7 +11,7 @@ import {
   DEFAULT_ROTATION_OPTIONS,
   findPlannedRole,
 } from './game-plan';
-import { findNextShift, planNextField } from './live-plan';
+import { creditPlannedGoalies, findNextShift, planNextField } from './live-plan';
 import { addPin, swapPlannedPlayers } from './pins';
 
 const PLAYERS = buildRoster('GDDDMMMAAAGDDMMMAAA');
@@ -89,4 +89,20 @@ test('after a departure the next shift is replanned without that player and keep
   const field = planNextField(buildPlanContext(attendance), { game, log: [], attendance }, plan, 1);
   expect(without(listAssignedIds(field), injuredId)).toHaveLength(10);
   expect(field.G1).toBe(game.starters.G1);
+});
+
+test('a save prefilled with the starting goalie goes to the planned goalie of its period', () => {
+  const { plan, game } = startPlannedGame();
+  const [[firstGoalie], [secondGoalie]] = [plan.shifts[0].G, plan.shifts[2].G];
+  const log = buildLog(buildEvent('save', 'save', firstGoalie, buildStamp(2, 0)));
+  expect(secondGoalie).not.toBe(firstGoalie);
+  expect(creditPlannedGoalies({ game, log }, plan, game.squad)).toMatchObject([
+    { id: 'save', playerId: secondGoalie },
+  ]);
+});
+
+test('a save by a player who was not in goal keeps its player', () => {
+  const { plan, game } = startPlannedGame();
+  const log = buildLog(buildEvent('save', 'save', 'p2', buildStamp(2, 0)));
+  expect(creditPlannedGoalies({ game, log }, plan, game.squad)).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { sortBy, uniq } from 'es-toolkit/array';
 import {
   findGoalieId,
   getOnField,
+  isCreditedToGoalie,
   listSubstitutions,
   measurePlayingTime,
   type Game,
@@ -135,6 +136,25 @@ export function expandPlan(
     );
   });
   return { starters: fields[0], substitutions };
+}
+
+/**
+ * Returns the saves and goals against that name whoever `log` had in goal, each credited to the
+ * goalie that `plan` has in its period. Overtime counts as the last period.
+ */
+export function creditPlannedGoalies(
+  { game, log }: GameHistory,
+  plan: RotationPlan,
+  playerIds: string[],
+): MatchEvent[] {
+  return log.flatMap((event, index) => {
+    if (!isCreditedToGoalie(event.kind) || event.period === null) return [];
+    if (event.playerId === null || event.playerId !== findGoalieId(game, log.slice(0, index)))
+      return [];
+    const shiftIndex = Math.min((event.period - 1) * plan.shiftsPerPeriod, plan.shifts.length - 1);
+    const [playerId] = plan.shifts[shiftIndex].G;
+    return playerIds.includes(playerId) ? { ...event, playerId } : [];
+  });
 }
 
 function getPlayedShare(time: PlayingTime | undefined): number {
