@@ -125,7 +125,7 @@ export function BoxScoreTables({
       <AppText variant="detail" color="inkMuted">
         {tables.length === 0
           ? t('game.noStats')
-          : joinDetails(...abbreviations.map(({ header, label }) => `${header}\u00a0${label}`))}
+          : joinDetails(...abbreviations.map(({ header, label }) => `${header}:\u00a0${label}`))}
       </AppText>
     </>
   );

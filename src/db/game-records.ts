@@ -13,6 +13,7 @@ import {
 } from '@/lacrosse/game';
 import {
   changeFormation,
+  findSlotKey,
   listBuiltInFormations,
   selectStarters,
   type Lineup,
@@ -118,7 +119,7 @@ async function projectGameStart(
   );
   const starters = selectStarters({ ...lineup, assignments }, present);
   const squad = uniq([
-    ...game.slots.flatMap(({ key }) => starters[key] ?? []),
+    ...players.map(({ id }) => id).filter((id) => findSlotKey(starters, id)),
     ...expected.map(({ playerId }) => playerId),
   ]);
   return { ...record, plan, game: { ...game, starters, squad } };

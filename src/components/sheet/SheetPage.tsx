@@ -1,4 +1,4 @@
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/layout';
@@ -32,6 +32,9 @@ export function SheetPage({
   const t = useTranslator();
   const styles = useStyles();
   const { titleId, closeSheet } = use(SheetContext);
+  const scrollRef = useRef<ScrollView>(null);
+  // A page that stays mounted, such as the player picker, starts each new question at the top.
+  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [title]);
   return (
     <>
       <View style={styles.handle} />
@@ -67,6 +70,7 @@ export function SheetPage({
         children
       ) : (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           contentContainerStyle={styles.body}

@@ -5,7 +5,7 @@ export const scheduleStrings: Translation<typeof english.scheduleStrings> = {
   eventTypes: { game: '경기', training: '훈련' },
   schedule: {
     add: { game: '경기 추가', training: '훈련 추가' },
-    playNow: '바로 경기',
+    playNow: '바로 시작',
     previousMonth: '이전 달',
     nextMonth: '다음 달',
     today: '오늘',

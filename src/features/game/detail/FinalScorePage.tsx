@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { SheetPage, useCloseSheet } from '@/components/sheet';
 import { Stepper } from '@/components/Stepper';
 import { useDraft } from '@/hooks/use-draft';
-import { clearUndoStacks } from '@/hooks/use-game-log';
+import { clearUndoStacks } from '@/hooks/use-game-undo';
 import { useEnterFinalScore, type GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { useTeam } from '@/hooks/use-teams';

@@ -22,6 +22,11 @@ import { LogEntry } from '../log/LogList';
 
 const RECENT_EVENT_COUNT = 5;
 
+/** False for a goal of a score-only result that has been given neither a time nor a player. */
+function hasDetails({ period, playerId }: MatchEvent): boolean {
+  return period !== null || playerId !== null;
+}
+
 export function BoxScoreCard({
   record: { game, log, appearances },
 }: {
@@ -29,7 +34,7 @@ export function BoxScoreCard({
 }): ReactNode {
   const t = useTranslator();
   const players = useAllPlayers();
-  if (log.every(({ period, playerId }) => period === null && playerId === null)) return null;
+  if (!log.some(hasDetails)) return null;
   return (
     <Card title={t('game.boxScore')}>
       <BoxScoreTables
@@ -73,7 +78,7 @@ export function LogCard({ record }: { record: GameRecord }): ReactElement {
   const isLocked = useIsModeLocked(game);
   const [editedEvent, setEditedEvent] = useState<MatchEvent | null>(null);
   const recentEvents = log
-    .filter(({ kind }) => kind !== 'substitution')
+    .filter((event) => event.kind !== 'substitution' && hasDetails(event))
     .slice(-RECENT_EVENT_COUNT)
     .reverse();
   return (

@@ -19,6 +19,7 @@ import {
   rankPlayers,
   tallyLog,
 } from '@/lacrosse/game';
+import { formatPlayer } from '@/lacrosse/roster';
 
 import { LeadChart } from './LeadChart';
 
@@ -62,7 +63,7 @@ export function ResultCard({
       {scorers.length > 0 && (
         <AppText variant="detail" color="inkMuted" isCentered testID="game-scorers">
           {scorers
-            .map(({ player, value }) => (value > 1 ? `${player.name}\u00a0×${value}` : player.name))
+            .map(({ player, value }) => formatPlayer(player) + (value > 1 ? `\u00a0×${value}` : ''))
             .join(', ')}
         </AppText>
       )}

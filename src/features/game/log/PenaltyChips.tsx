@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/Chip';
@@ -18,7 +19,7 @@ export function PenaltyChips({ variant, penalty, onChange }: PenaltyChipsProps):
   const t = useTranslator();
   return (
     <>
-      {listPenaltyOptions(variant).map((option, index) => (
+      {sortBy(listPenaltyOptions(variant), ['durationMs']).map((option, index) => (
         <Chip
           key={index}
           role="radio"
