@@ -1,6 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
-import { readClock, type Attendance } from '@/lacrosse/game';
+import { getAttendance, readClock, type Attendance, type DepartureChange } from '@/lacrosse/game';
 import { findSlotKey } from '@/lacrosse/lineup';
 import { getTeamTiming } from '@/lacrosse/team';
 
@@ -9,6 +9,8 @@ import type { Session, WriteContext } from './connection';
 import { assertModeUnlocked } from './mode-lock';
 import { upsertRows } from './rows';
 import { appearances, attendance, games } from './schema';
+
+const KEY_COLUMNS = [attendance.eventId, attendance.playerId];
 
 export async function listAttendance(session: Session, eventId: string): Promise<Attendance[]> {
   return session.select().from(attendance).where(eq(attendance.eventId, eventId));
@@ -65,10 +67,19 @@ export async function saveAttendance(
     game && game.status !== 'scheduled'
       ? await updateStartedGame(session, game, entry, now)
       : entry;
-  await upsertRows(
-    session,
-    attendance,
-    [attendance.eventId, attendance.playerId],
-    [{ ...saved, eventId }],
+  await upsertRows(session, attendance, KEY_COLUMNS, [{ ...saved, eventId }]);
+}
+
+/** Stores `change` and returns its inverse. */
+export async function replaceDeparture(
+  session: Session,
+  eventId: string,
+  change: DepartureChange,
+): Promise<DepartureChange> {
+  const { playerId, departure } = getAttendance(
+    await listAttendance(session, eventId),
+    change.playerId,
   );
+  await upsertRows(session, attendance, KEY_COLUMNS, [{ ...change, eventId }]);
+  return { playerId, departure };
 }

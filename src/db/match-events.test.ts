@@ -11,7 +11,7 @@ import {
   tallyLog,
 } from '@/lacrosse/game';
 import { changeEventKind, listAssistableGoals } from '@/lacrosse/game/event-drafts';
-import { buildEvent, buildGame } from '@test/support/builders';
+import { buildEvent, buildGame, buildStamp } from '@test/support/builders';
 import { buildContext, openLiveGame } from '@test/support/database';
 
 import { readGameRecord } from './game-records';
@@ -48,7 +48,7 @@ describe('after any records, edits, deletions and undos', () => {
         await run(
           writeLogChange,
           'game',
-          (log) => stack.pop()?.inverse ?? buildLastBatchRemoval(log),
+          (log) => stack.pop()?.inverse ?? buildLastBatchRemoval(buildGame(), log),
         );
         continue;
       }
@@ -104,4 +104,18 @@ describe('after any records, edits, deletions and undos', () => {
       for (const { inverse } of stack.reverse()) await run(writeLogChange, 'game', () => inverse);
       expect(await run(readLog, 'game')).toEqual([]);
     }));
+});
+
+test('the inverse of an injury restores the log and the attendance', async () => {
+  const run = await openLiveGame();
+  const { inverse } = await run(writeLogChange, 'game', () => ({
+    saved: [buildEvent('injury', 'substitution', null, { slotKey: 'G1' })],
+    removedIds: [],
+    attendance: { playerId: 'p1', departure: buildStamp(1, 5) },
+  }));
+  await run(writeLogChange, 'game', () => inverse);
+  expect(await run(readGameRecord, 'team', 'game')).toMatchObject({
+    log: [],
+    attendance: [{ playerId: 'p1', absent: false, departure: null }],
+  });
 });

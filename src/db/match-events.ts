@@ -10,6 +10,7 @@ import {
   type MatchEvent,
 } from '@/lacrosse/game';
 
+import { replaceDeparture } from './attendance';
 import type { Session } from './connection';
 import { assertModeUnlocked } from './mode-lock';
 import { convertToJsonValue, upsertRows } from './rows';
@@ -51,7 +52,8 @@ export async function writeLogChange(
 ): Promise<LogWriteResult> {
   await assertModeUnlocked(session, gameId);
   const previous = await readLog(session, gameId);
-  const log = applyLogChange(previous, buildChange(previous));
+  const change = buildChange(previous);
+  const log = applyLogChange(previous, change);
   const { saved, removedIds } = diffLogs(previous, log);
   if (removedIds.length > 0)
     await session.delete(matchEvents).where(inArray(matchEvents.id, removedIds));
@@ -62,5 +64,7 @@ export async function writeLogChange(
   }));
   await upsertRows(session, matchEvents, matchEvents.id, rows);
   await session.update(games).set(countScore(log)).where(eq(games.id, gameId));
-  return { log, inverse: diffLogs(log, previous) };
+  const attendance =
+    change.attendance && (await replaceDeparture(session, gameId, change.attendance));
+  return { log, inverse: { ...diffLogs(log, previous), attendance } };
 }

@@ -14,9 +14,11 @@ import {
   startGame,
   startUnscheduledGame,
 } from '@/db/games';
-import type { Score } from '@/lacrosse/game';
+import type { LogWriteResult } from '@/db/match-events';
+import { countScore, type Score } from '@/lacrosse/game';
 
-import { useDatabaseQuery } from './use-database';
+import { playHaptic } from './haptics';
+import { invalidateTopics, useDatabaseQuery } from './use-database';
 import { useTeam } from './use-teams';
 import { useWrite, type Write } from './use-write';
 
@@ -42,6 +44,17 @@ export function usePatchGameRecord(
       { queryKey: ['game', gameId] },
       (record) => record && update(record),
     );
+}
+
+/** Applies a committed change of the log to the cached record. */
+export function usePublishLog(gameId: string): (result: LogWriteResult) => void {
+  const queryClient = useQueryClient();
+  const patchRecord = usePatchGameRecord(gameId);
+  return ({ log, inverse }) => {
+    patchRecord((record) => ({ ...record, log, game: { ...record.game, ...countScore(log) } }));
+    if (inverse.attendance) void invalidateTopics(queryClient, ['events']);
+    playHaptic('confirm');
+  };
 }
 
 export function useLiveGame(): LiveGameSummary | null | undefined {

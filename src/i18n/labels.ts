@@ -1,7 +1,14 @@
+import { compact } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 
 import { resolveVariant, type Mode, type Timing, type Variant } from '@/lacrosse/formats';
-import { getRemainingMs, type EventKind, type Stamp, type StatColumn } from '@/lacrosse/game';
+import {
+  getRemainingMs,
+  type EventKind,
+  type FieldChange,
+  type Stamp,
+  type StatColumn,
+} from '@/lacrosse/game';
 import { listPositions, type PlayerDraft } from '@/lacrosse/roster';
 import type { RuleCode } from '@/lacrosse/rule-violation';
 import type { EventDetails } from '@/lacrosse/schedule';
@@ -70,4 +77,20 @@ export function getStatLabel(
     mode === 'women' &&
     (column === 'faceoffsWon' || column === 'faceoffsLost' || column === 'faceoffRate');
   return isDraw ? t(`womensStats.${column}.${length}`) : t(`statNames.${column}.${length}`);
+}
+
+/** The lines "On #6 #7" and "Off #8 #10", or an empty string if the same players stay on. */
+export function describeFieldChange(
+  t: TFunction,
+  change: FieldChange,
+  players: PlayerDraft[],
+): string {
+  const describeSide = (key: 'subs.entering' | 'subs.leaving', ids: string[]): string => {
+    const numbers = players.filter(({ id }) => ids.includes(id)).map(({ number }) => `#${number}`);
+    return numbers.length > 0 ? t(key, { numbers: numbers.join(' ') }) : '';
+  };
+  return compact([
+    describeSide('subs.entering', change.enteringIds),
+    describeSide('subs.leaving', change.leavingIds),
+  ]).join('\n');
 }

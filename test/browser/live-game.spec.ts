@@ -22,6 +22,15 @@ test('a goal with its assist takes three taps, and one Undo removes both', async
   await expect(findAll(page, 'log-row')).toHaveCount(0);
 });
 
+test('Undo after Next period restores the period and keeps the score', async ({ page }) => {
+  await tapEach(page, 'quick-oppgoal');
+  await expectTexts(page, { 'score-them': '1' });
+  await tapEach(page, 'period-next');
+  await expectTexts(page, { period: 'Q2' });
+  await tapEach(page, 'live-undo');
+  await expectTexts(page, { period: 'Q1', 'score-them': '1' });
+});
+
 test('after a failed Undo, the next one removes the same event', async ({ page }) => {
   await tapEach(page, 'quick-save', 'quick-oppgoal');
   await expectTexts(page, { 'score-them': '1' });

@@ -60,6 +60,21 @@ test('"Played as planned" gives a score-only game the minutes of its plan', asyn
   await expectTexts(page, { 'minutes-2': plannedMinutes });
 });
 
+test('Undo after an injury returns the player to the field and to the game', async ({ page }) => {
+  await tapEach(page, 'plan-rotation', 'cell-8-0', 'pin-A', 'plan-save', 'start-live');
+  await tapEach(page, 'open-subs', 'placed-8', 'subs-out');
+  await expect(findFirst(page, 'arrived-8')).toBeVisible();
+  await tapEach(page, 'sheet-close', 'live-undo', 'open-subs', 'placed-8', /^bench-/);
+  await expect(findFirst(page, 'bench-8')).toBeVisible();
+});
+
+test('a planned change names who goes on and off', async ({ page }) => {
+  await tapEach(page, 'plan-rotation', 'plan-save', 'start-live', 'clock-toggle');
+  await setDeviceTime(page, SHIFT_SECONDS);
+  await tapEach(page, 'shift-apply');
+  await expectTexts(page, { 'log-fold': /On( #\d+){8}\sOff( #\d+){8}/ });
+});
+
 test('the bench lists the most overdue player first', async ({ page }) => {
   await tapEach(
     page,

@@ -12,7 +12,7 @@ import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { Screen } from '@/components/Screen';
 import { ConfirmPage, Sheet, useCloseSheet } from '@/components/sheet';
 import { goBack } from '@/hooks/navigation';
-import { clearUndoStacks } from '@/hooks/use-game-log';
+import { clearUndoStacks } from '@/hooks/use-game-undo';
 import { useTranslator } from '@/hooks/use-language';
 import { useAllPlayers, useHasGameHistory, useRemovePlayer } from '@/hooks/use-players';
 import { useTeam } from '@/hooks/use-teams';

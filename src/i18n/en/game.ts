@@ -49,8 +49,6 @@ export const gameStrings = {
     eventCount_other: '{{count}} events',
     ratingCount_one: '{{count}} rating',
     ratingCount_other: '{{count}} ratings',
-    substitutionCount_one: '{{count}} substitution',
-    substitutionCount_other: '{{count}} substitutions',
     editEvent: 'Edit entry',
     addMissed: 'Add a missed event',
     eventKind: 'What happened',

@@ -6,10 +6,17 @@ import { assertNoViolation, type RuleCode } from '../rule-violation';
 import { compareStamps, OPENING_STAMP } from './clock';
 import type { MatchEvent, MatchEventDraft, Stamp } from './types';
 
+export interface DepartureChange {
+  playerId: string;
+  departure: Stamp | null;
+}
+
 /** A record, edit, deletion or undo. `saved` is upserted by id, so a change is idempotent. */
 export interface LogChange {
   saved: MatchEventDraft[];
   removedIds: string[];
+  /** An injury changes attendance together with the log, so that one undo reverses both. */
+  attendance?: DepartureChange;
 }
 
 export type MatchEventFields = Partial<MatchEventDraft> & Pick<MatchEventDraft, 'kind'>;

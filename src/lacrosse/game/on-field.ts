@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit/array';
+import { difference, sortBy, uniq } from 'es-toolkit/array';
 
 import { findById } from '@/lib/collections';
 
@@ -25,6 +25,19 @@ export function applySubstitution(
 
 export function getOnField(game: Game, log: MatchEvent[]): Assignments {
   return log.reduce(applySubstitution, game.starters);
+}
+
+export interface FieldChange {
+  enteringIds: string[];
+  leavingIds: string[];
+}
+
+export function diffFields(before: Assignments, after: Assignments): FieldChange {
+  const [beforeIds, afterIds] = [before, after].map(listAssignedIds);
+  return {
+    enteringIds: difference(afterIds, beforeIds),
+    leavingIds: difference(beforeIds, afterIds),
+  };
 }
 
 export function findGoalSlotKey(game: Game): string | null {

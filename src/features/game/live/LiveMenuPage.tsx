@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Row } from '@/components/Row';
 import { ConfirmPage, NamePage, SheetPage, useCloseSheet } from '@/components/sheet';
 import { useUpdateEvent } from '@/hooks/use-events';
-import { clearUndoStacks } from '@/hooks/use-game-log';
+import { clearUndoStacks } from '@/hooks/use-game-undo';
 import { useRevertGameStart, type GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { showToast, useNotices } from '@/hooks/use-notices';

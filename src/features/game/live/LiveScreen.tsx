@@ -78,7 +78,7 @@ export function LiveScreen({ record, substitutionControls }: LiveScreenProps): R
         dock={
           <View style={styles.dock}>
             <View style={styles.toolbar}>
-              <UndoButton record={record} writer={writer} />
+              <UndoButton record={record} />
               {!isReadOnly && substitutionControls}
             </View>
             {showsExtraEvents && <EventButtons control="chip" {...buttonProps} />}

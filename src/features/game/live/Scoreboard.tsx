@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,25 +9,35 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { useAlertOnRise } from '@/hooks/use-alert-on-rise';
 import { useClockCheckpoints, useUpdateClock } from '@/hooks/use-clock-writes';
 import { useGameClock } from '@/hooks/use-game-clock';
+import { updateUndoStack } from '@/hooks/use-game-undo';
 import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { getPeriodLabel } from '@/i18n/labels';
-import { getRemainingMs, type Clock, type ClockCommand, type Game } from '@/lacrosse/game';
+import {
+  getRemainingMs,
+  pushPeriodEntry,
+  type Clock,
+  type ClockCommand,
+  type Game,
+} from '@/lacrosse/game';
 import { formatDuration } from '@/lib/dates';
 
 /** The only part of the scoreboard that renders while the clock runs. */
 function ClockText({
   clock,
   onCommand,
+  onExpiredChange,
 }: {
   clock: Clock;
   onCommand: (command: ClockCommand) => void;
+  onExpiredChange: (hasExpired: boolean) => void;
 }): ReactElement {
   const stamp = useGameClock(clock, (clockMs) => onCommand({ type: 'setElapsed', clockMs }));
   const remainingMs = getRemainingMs(clock.timing, stamp);
   const hasExpired = remainingMs === 0;
   useAlertOnRise(hasExpired ? 1 : 0);
+  useEffect(() => onExpiredChange(hasExpired), [hasExpired, onExpiredChange]);
   return (
     <AppText
       variant="figure"
@@ -81,14 +91,12 @@ export function Scoreboard({
   useClockCheckpoints(game);
   const { period, timing } = game;
   const isRunning = game.runningSince !== null;
+  const [hasExpired, setHasExpired] = useState(false);
 
   function advancePeriod(): void {
-    const undo = {
-      label: t('common.undo'),
-      onPress: () => updateClock({ type: 'restore', previous: game }),
-    };
+    updateUndoStack(game.id, (stack) => pushPeriodEntry(stack, game));
     updateClock({ type: 'setPeriod', period: period + 1 });
-    showToast(t('game.periodEnded', { period: getPeriodLabel(t, timing, period) }), undo);
+    showToast(t('game.periodEnded', { period: getPeriodLabel(t, timing, period) }));
   }
 
   return (
@@ -97,7 +105,7 @@ export function Scoreboard({
         <TeamScore score={game.ourScore} name={t('game.us')} testID="score-us" />
       </View>
       <IconButton
-        variant="filled"
+        variant={hasExpired ? 'outlined' : 'filled'}
         icon={isRunning ? 'pause' : 'play'}
         label={t(isRunning ? 'game.pauseClock' : 'game.startClock')}
         disabled={disabled}
@@ -111,13 +119,14 @@ export function Scoreboard({
         testID="clock-edit"
         style={styles.clock}
       >
-        <ClockText clock={game} onCommand={updateClock} />
+        <ClockText clock={game} onCommand={updateClock} onExpiredChange={setHasExpired} />
         <AppText variant="label" color="inkMuted" maxFontSizeMultiplier={1.2} testID="period">
           {getPeriodLabel(t, timing, period)}
         </AppText>
       </Touchable>
       <IconButton
-        icon="play-skip-forward-outline"
+        variant={hasExpired ? 'filled' : 'outlined'}
+        icon="play-skip-forward"
         label={t('game.nextPeriod')}
         disabled={disabled}
         onPress={advancePeriod}

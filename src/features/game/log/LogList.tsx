@@ -13,7 +13,7 @@ import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { useAllPlayers } from '@/hooks/use-players';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { formatStamp, getKindLabel } from '@/i18n/labels';
+import { describeFieldChange, formatStamp, getKindLabel } from '@/i18n/labels';
 import type { Mode, Timing } from '@/lacrosse/formats';
 import { getEventStamp, type EventKind, type MatchEvent } from '@/lacrosse/game';
 import { toggleItem } from '@/lib/collections';
@@ -32,7 +32,8 @@ const KIND_COLORS: Partial<Record<EventKind, ColorName>> = {
 
 interface LogEntryProps {
   event: MatchEvent;
-  foldedCount?: number;
+  /** Makes the entry the header of a batch of substitutions. */
+  foldSummary?: string;
   mode: Mode;
   timing: Timing;
   disabled: boolean;
@@ -41,7 +42,7 @@ interface LogEntryProps {
 
 export const LogEntry = memo(function LogEntry({
   event,
-  foldedCount,
+  foldSummary,
   mode,
   timing,
   disabled,
@@ -52,11 +53,12 @@ export const LogEntry = memo(function LogEntry({
   const players = useAllPlayers();
   const stamp = getEventStamp(event);
   const color = KIND_COLORS[event.kind] ?? 'ink';
+  const isFold = foldSummary !== undefined;
   return (
     <Touchable
-      disabled={disabled && !foldedCount}
+      disabled={disabled && !isFold}
       onPress={() => onPress(event)}
-      testID={foldedCount ? 'log-fold' : 'log-row'}
+      testID={isFold ? 'log-fold' : 'log-row'}
       style={styles.entry}
     >
       {stamp && (
@@ -64,15 +66,13 @@ export const LogEntry = memo(function LogEntry({
           {formatStamp(t, timing, stamp)}
         </AppText>
       )}
-      <AppText variant="detail" numberOfLines={2} style={layout.fill}>
+      <AppText variant="detail" numberOfLines={isFold ? undefined : 2} style={layout.fill}>
         <AppText variant="label" color={color}>
-          {foldedCount
-            ? t('game.substitutionCount', { count: foldedCount })
-            : getKindLabel(t, event.kind, mode)}
+          {getKindLabel(t, event.kind, mode)}
         </AppText>
-        {foldedCount ? '' : `  ${describeEventDetail(t, event, players)}`}
+        {`  ${foldSummary ?? describeEventDetail(t, event, players)}`}
       </AppText>
-      <Icon name={foldedCount ? 'chevron-expand' : 'chevron-forward'} size={14} color="inkMuted" />
+      <Icon name={isFold ? 'chevron-expand' : 'chevron-forward'} size={14} color="inkMuted" />
     </Touchable>
   );
 });
@@ -85,12 +85,13 @@ interface LogListProps {
 export function LogList({ record, onEdit }: LogListProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
-  const { mode, timing } = record.game;
+  const { mode, timing, starters } = record.game;
+  const players = useAllPlayers();
   const isLocked = useIsModeLocked(record.game);
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
   const toggleFold = ({ id }: MatchEvent): void => setExpandedIds((ids) => toggleItem(ids, id));
   const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
-  const rows = buildLogRows(record.log, expandedIds);
+  const rows = buildLogRows(starters, record.log, expandedIds);
   const hasEarlierRows = rows.length > rowLimit;
   const showEarlierRows = (): void => setRowLimit(rowLimit + ROWS_PER_PAGE);
 
@@ -112,15 +113,15 @@ export function LogList({ record, onEdit }: LogListProps): ReactElement {
       testID="log-list"
       contentContainerStyle={styles.list}
     >
-      {rows.slice(0, rowLimit).map(({ key, event, foldedCount }) => (
+      {rows.slice(0, rowLimit).map(({ key, event, fieldChange }) => (
         <LogEntry
           key={key}
           event={event}
-          foldedCount={foldedCount}
+          foldSummary={fieldChange && describeFieldChange(t, fieldChange, players)}
           mode={mode}
           timing={timing}
           disabled={isLocked}
-          onPress={foldedCount ? toggleFold : onEdit}
+          onPress={fieldChange ? toggleFold : onEdit}
         />
       ))}
       {rows.length === 0 && (

@@ -35,7 +35,7 @@ export function LogScreen({ record }: { record: GameRecord }): ReactElement {
       banner={<ModeLockNotice game={game} />}
       dock={
         <>
-          <UndoButton record={record} writer={writer} />
+          <UndoButton record={record} />
           <Button
             icon="add"
             label={t('game.addMissed')}

@@ -1,35 +1,28 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/Chip';
-import { useHasUndoEntries, type GameLogWriter } from '@/hooks/use-game-log';
+import { useGameUndo } from '@/hooks/use-game-undo';
 import type { GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { useIsModeLocked } from '@/hooks/use-mode-lock';
 import { showToast } from '@/hooks/use-notices';
 import { useAllPlayers } from '@/hooks/use-players';
-import { findRemovableBatchId, type LogChange } from '@/lacrosse/game';
+import type { LogChange } from '@/lacrosse/game';
 
 import { describeEvent } from './describe-event';
 
-export function UndoButton({
-  record,
-  writer,
-}: {
-  record: GameRecord;
-  writer: GameLogWriter;
-}): ReactElement {
+export function UndoButton({ record }: { record: GameRecord }): ReactElement {
   const t = useTranslator();
-  const { game, log } = record;
+  const { game } = record;
   const players = useAllPlayers();
   const isLocked = useIsModeLocked(game);
-  const canUndo = useHasUndoEntries(game.id) || findRemovableBatchId(log) !== null;
+  const { canUndo, undoLastAction } = useGameUndo(record);
 
-  function announceUndo({ saved: [event] }: LogChange): void {
-    showToast(
-      event
-        ? t('game.undone', { name: describeEvent(t, event, game.mode, players) })
-        : t('game.deletionUndone'),
-    );
+  function announceUndo({ saved: [event], removedIds, attendance }: LogChange): void {
+    if (attendance) showToast(t('game.undone', { name: t('subs.outForGame') }));
+    else if (event)
+      showToast(t('game.undone', { name: describeEvent(t, event, game.mode, players) }));
+    else if (removedIds.length > 0) showToast(t('game.deletionUndone'));
   }
 
   return (
@@ -37,7 +30,7 @@ export function UndoButton({
       icon="arrow-undo-outline"
       label={t('common.undo')}
       disabled={isLocked || !canUndo}
-      onPress={() => writer.undoLastChange(announceUndo)}
+      onPress={() => undoLastAction(announceUndo)}
       testID="live-undo"
     />
   );

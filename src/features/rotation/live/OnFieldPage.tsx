@@ -26,7 +26,7 @@ import {
   markPresent,
   measurePlayingTime,
 } from '@/lacrosse/game';
-import { listBenchPlayers, movePlayer } from '@/lacrosse/lineup';
+import { listBenchPlayers } from '@/lacrosse/lineup';
 import { shortenName } from '@/lacrosse/names';
 import type { Player, PlayerDraft } from '@/lacrosse/roster';
 import { sortByOverdue } from '@/lacrosse/rotation';
@@ -73,8 +73,7 @@ export function OnFieldPage({
 
   /** Selects the vacated slot, so that the next tap on the bench fills it. */
   function recordDeparture(player: Player): void {
-    saveAttendance({ ...getAttendance(attendance, player.id), departure: now });
-    substitutions.changeField(movePlayer(onField, player.id, null));
+    substitutions.recordDeparture(player.id, now);
     pressTarget({ slotKey: selection.slotKey });
   }
 

@@ -2,9 +2,17 @@ import { createSubstitutionBatch, useGameLogWriter } from '@/hooks/use-game-log'
 import type { GameRecord } from '@/hooks/use-games';
 import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
+import { useAllPlayers } from '@/hooks/use-players';
 import { usePlanContext } from '@/hooks/use-rotation';
-import { getOnField, listSubstitutions, type MatchEventFields } from '@/lacrosse/game';
-import type { Assignments } from '@/lacrosse/lineup';
+import { describeFieldChange } from '@/i18n/labels';
+import {
+  diffFields,
+  getOnField,
+  listSubstitutions,
+  type MatchEventFields,
+  type Stamp,
+} from '@/lacrosse/game';
+import { movePlayer, type Assignments } from '@/lacrosse/lineup';
 import { listShiftSubstitutions, planNextField } from '@/lacrosse/rotation';
 
 export interface Substitutions {
@@ -13,26 +21,36 @@ export interface Substitutions {
   applyShift: (shiftIndex: number, target: Assignments) => void;
   /** Records the changes that turn the current field into `target`. */
   changeField: (target: Assignments) => void;
+  /** Takes a player off the field, and out of the rest of the game. */
+  recordDeparture: (playerId: string, departure: Stamp) => void;
 }
 
 export function useSubstitutions(record: GameRecord): Substitutions {
   const t = useTranslator();
   const { game, log, plan } = record;
   const context = usePlanContext(record);
+  const players = useAllPlayers();
   const writer = useGameLogWriter(game.id);
+  const onField = getOnField(game, log);
 
-  function saveBatch(substitutions: MatchEventFields[]): void {
-    if (substitutions.length > 0)
-      writer.saveEvents(createSubstitutionBatch(record, substitutions), () =>
-        showToast(t('subs.saved')),
-      );
+  function saveBatch(substitutions: MatchEventFields[], target: Assignments): void {
+    if (substitutions.length === 0) return;
+    writer.saveEvents(createSubstitutionBatch(record, substitutions), () =>
+      showToast(describeFieldChange(t, diffFields(onField, target), players) || t('subs.saved')),
+    );
+  }
+
+  function recordDeparture(playerId: string, departure: Stamp): void {
+    const substitutions = listSubstitutions(game, onField, movePlayer(onField, playerId, null));
+    writer.saveDeparture({ playerId, departure }, createSubstitutionBatch(record, substitutions));
   }
 
   return {
     planField: (shiftIndex) =>
       context && plan ? planNextField(context, record, plan, shiftIndex) : null,
     applyShift: (shiftIndex, target) =>
-      saveBatch(listShiftSubstitutions(game, getOnField(game, log), target, shiftIndex)),
-    changeField: (target) => saveBatch(listSubstitutions(game, getOnField(game, log), target)),
+      saveBatch(listShiftSubstitutions(game, onField, target, shiftIndex), target),
+    changeField: (target) => saveBatch(listSubstitutions(game, onField, target), target),
+    recordDeparture,
   };
 }

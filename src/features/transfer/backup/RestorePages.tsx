@@ -4,7 +4,7 @@ import { RecordCounts } from '@/components/RecordCounts';
 import { Row } from '@/components/Row';
 import { ConfirmPage, useCloseSheet } from '@/components/sheet';
 import { useRestoreBackup, useUndoRestore, type BackupPreview } from '@/hooks/use-backup';
-import { clearUndoStacks } from '@/hooks/use-game-log';
+import { clearUndoStacks } from '@/hooks/use-game-undo';
 import { useTranslator } from '@/hooks/use-language';
 import { discardFailedWrites, showToast } from '@/hooks/use-notices';
 import { i18n } from '@/i18n';
