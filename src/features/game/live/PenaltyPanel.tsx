@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit/array';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
@@ -28,14 +28,7 @@ interface PenaltyPanelProps {
   onChange: (event: MatchEvent) => void;
 }
 
-/** Renders nothing, not even `children`, while no penalty is running. */
-function PenaltyTimers({
-  record: { game, log },
-  children,
-}: {
-  record: GameRecord;
-  children: ReactNode;
-}): ReactNode {
+function PenaltyTimers({ record: { game, log } }: { record: GameRecord }): ReactNode {
   const t = useTranslator();
   const players = useAllPlayers();
   const penalties = listActivePenalties(game, log, useGameClock(game));
@@ -45,40 +38,37 @@ function PenaltyTimers({
 
   const strength = STRENGTHS[Math.sign(advantage) + 1];
   return (
-    <>
-      <View style={styles.timers}>
-        <Badge
-          label={`${t(`penalties.strength.${strength.key}`)}${Math.abs(advantage) > 1 ? ` ${formatSignedNumber(advantage)}` : ''}`}
-          tone={strength.tone}
-          testID="strength"
-        />
-        {penalties.map(({ event, remainingMs }) => {
-          const player = findById(players, event.playerId);
-          const offender = player
-            ? `#${player.number}`
-            : t(event.kind === 'penalty' ? 'game.us' : 'game.them');
-          return (
-            <Badge
-              key={event.id}
-              label={`${offender} ${formatDuration(remainingMs)}`}
-              tone={event.kind === 'penalty' ? 'warning' : 'neutral'}
-              testID="penalty-timer"
-            />
-          );
-        })}
-      </View>
-      {children}
-    </>
+    <View style={styles.timers}>
+      <Badge
+        label={`${t(`penalties.strength.${strength.key}`)}${Math.abs(advantage) > 1 ? ` ${formatSignedNumber(advantage)}` : ''}`}
+        tone={strength.tone}
+        testID="strength"
+      />
+      {penalties.map(({ event, remainingMs }) => {
+        const player = findById(players, event.playerId);
+        const offender = player
+          ? `#${player.number}`
+          : t(event.kind === 'penalty' ? 'game.us' : 'game.them');
+        return (
+          <Badge
+            key={event.id}
+            label={`${offender} ${formatDuration(remainingMs)}`}
+            tone={event.kind === 'penalty' ? 'warning' : 'neutral'}
+            testID="penalty-timer"
+          />
+        );
+      })}
+    </View>
   );
 }
 
 /** The running penalties and, until the next event, the options for the one just recorded. */
-export function PenaltyPanel({ record, onChange }: PenaltyPanelProps): ReactNode {
+export function PenaltyPanel({ record, onChange }: PenaltyPanelProps): ReactElement {
   const { game, log } = record;
-  if (!log.some(({ penalty }) => penalty)) return null;
   const lastEvent = maxBy(log, ({ sequence }) => sequence);
   return (
-    <PenaltyTimers record={record}>
+    <>
+      {log.some(({ penalty }) => penalty) && <PenaltyTimers record={record} />}
       {lastEvent?.penalty && (
         <ChipStrip>
           <PenaltyChips
@@ -88,7 +78,7 @@ export function PenaltyPanel({ record, onChange }: PenaltyPanelProps): ReactNode
           />
         </ChipStrip>
       )}
-    </PenaltyTimers>
+    </>
   );
 }
 
