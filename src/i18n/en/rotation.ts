@@ -55,6 +55,6 @@ export const rotationStrings = {
     unknown: 'Minutes are unknown: no substitutions were recorded, or the clock didn’t run.',
     playedAsPlanned: 'Played as planned',
     playedAsPlannedMessage:
-      'The rotation plan becomes this game’s starters, substitutions and goalie changes. Saves and goals against go to each period’s goalie.',
+      'The rotation plan becomes this game’s starters, substitutions and goalie changes. Unless you recorded a goalie change, saves and goals against go to each period’s goalie.',
   },
 };

@@ -56,6 +56,6 @@ export const rotationStrings: Translation<typeof english.rotationStrings> = {
     unknown: '교체 기록이 없거나 시계를 켜지 않아 출전 시간을 알 수 없습니다.',
     playedAsPlanned: '계획대로 뛰었음',
     playedAsPlannedMessage:
-      '로테이션 계획을 이 경기의 선발, 교체, 골리 교체 기록으로 저장합니다. 세이브와 실점은 쿼터별 골리의 기록이 됩니다.',
+      '로테이션 계획을 이 경기의 선발, 교체, 골리 교체 기록으로 저장합니다. 골리 교체를 기록하지 않았다면 세이브와 실점은 쿼터별 골리의 기록이 됩니다.',
   },
 };

@@ -3,7 +3,7 @@ import { chunk, uniq, without } from 'es-toolkit/array';
 import { MINUTE_MS } from '@/lib/dates';
 import { buildEvent, buildGame, buildLog, buildRoster, buildStamp } from '@test/support/builders';
 
-import { createFullAttendance } from '../game';
+import { createFullAttendance, findGoalSlotKey } from '../game';
 import { listAssignedIds } from '../lineup';
 import {
   assignShift,
@@ -104,5 +104,17 @@ test('a save prefilled with the starting goalie goes to the planned goalie of it
 test('a save by a player who was not in goal keeps its player', () => {
   const { plan, game } = startPlannedGame();
   const log = buildLog(buildEvent('save', 'save', 'p2', buildStamp(2, 0)));
+  expect(creditPlannedGoalies({ game, log }, plan, game.squad)).toEqual([]);
+});
+
+test('no save moves if the coach recorded a change of goalie', () => {
+  const { plan, game } = startPlannedGame();
+  const log = buildLog(
+    buildEvent('save', 'save', plan.shifts[0].G[0], buildStamp(2, 0)),
+    buildEvent('change', 'goalie', plan.shifts[2].G[0], {
+      ...buildStamp(3, 0),
+      slotKey: findGoalSlotKey(game),
+    }),
+  );
   expect(creditPlannedGoalies({ game, log }, plan, game.squad)).toEqual([]);
 });

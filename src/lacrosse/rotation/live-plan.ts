@@ -2,6 +2,7 @@ import { sortBy, uniq } from 'es-toolkit/array';
 
 import {
   findGoalieId,
+  findGoalSlotKey,
   getOnField,
   isCreditedToGoalie,
   listSubstitutions,
@@ -139,17 +140,18 @@ export function expandPlan(
 }
 
 /**
- * Returns the saves and goals against that name whoever `log` had in goal, each credited to the
- * goalie that `plan` has in its period. Overtime counts as the last period.
+ * Returns the starting goalie's saves and goals against, each credited to the goalie that `plan` has
+ * in its period, or in its last for overtime. Returns none if `log` records a change of goalie.
  */
 export function creditPlannedGoalies(
   { game, log }: GameHistory,
   plan: RotationPlan,
   playerIds: string[],
 ): MatchEvent[] {
-  return log.flatMap((event, index) => {
-    if (!isCreditedToGoalie(event.kind) || event.period === null) return [];
-    if (event.playerId === null || event.playerId !== findGoalieId(game, log.slice(0, index)))
+  const starterId = findGoalieId(game, []);
+  if (starterId === null || log.some(({ slotKey }) => slotKey === findGoalSlotKey(game))) return [];
+  return log.flatMap((event) => {
+    if (!isCreditedToGoalie(event.kind) || event.playerId !== starterId || event.period === null)
       return [];
     const shiftIndex = Math.min((event.period - 1) * plan.shiftsPerPeriod, plan.shifts.length - 1);
     const [playerId] = plan.shifts[shiftIndex].G;
