@@ -97,7 +97,7 @@ describe.each([
       await saveEvents(run, 'game', GOAL, ASSIST),
       await run(writeLogChange, 'game', () => change),
     ];
-    stack = results.map(({ inverse }) => ({ inverse, batchId: null }));
+    stack = results.map(({ inverse }) => ({ type: 'log', inverse, batchId: null }));
   });
 
   test('stays while its inverse is not committed', async () => {

@@ -48,7 +48,9 @@ describe('after any records, edits, deletions and undos', () => {
         await run(
           writeLogChange,
           'game',
-          (log) => stack.pop()?.inverse ?? buildLastBatchRemoval(buildGame(), log),
+          (log) =>
+            stack.pop()?.inverse ??
+            buildLastBatchRemoval({ game: buildGame(), log, attendance: [] }),
         );
         continue;
       }

@@ -3,10 +3,10 @@ import { create } from 'zustand';
 import { writeLogChange, type LogWriteResult } from '@/db/match-events';
 import {
   buildLastBatchRemoval,
+  dropToLogEntry,
   dropUndoneEntries,
-  findRemovableBatchId,
   findRestorableClock,
-  type Game,
+  type Clock,
   type LogChange,
   type MatchEvent,
   type UndoEntry,
@@ -28,6 +28,14 @@ export function clearUndoStacks(): void {
   useUndoStacks.setState({}, true);
 }
 
+/** If the last action was a Next period that can be undone, pops it and returns the clock before it. */
+function popRestorableClock({ game, log }: GameRecord): Clock | null {
+  const stack = dropUndoneEntries(useUndoStacks.getState()[game.id] ?? [], log);
+  const clock = findRestorableClock(stack.at(-1), game, Date.now());
+  if (clock) updateUndoStack(game.id, () => stack.slice(0, -1));
+  return clock;
+}
+
 type ChangeBuilder = (log: MatchEvent[]) => LogChange;
 
 /**
@@ -35,28 +43,39 @@ type ChangeBuilder = (log: MatchEvent[]) => LogChange;
  * shows whether an earlier tap has committed, and reuses it on a retry. Call `removeEntry` only
  * after the commit, so that a failed write leaves the entry on the stack.
  */
-function createUndoRequest(game: Game): { buildChange: ChangeBuilder; removeEntry: () => void } {
+function createUndoRequest(record: GameRecord): {
+  buildChange: ChangeBuilder;
+  removeEntry: () => void;
+} {
+  const { game } = record;
+  let entry: UndoEntry | undefined;
   let change: LogChange | undefined;
   return {
     buildChange: (log) => {
       if (change) return change;
-      updateUndoStack(game.id, (stack) => dropUndoneEntries(stack, log));
-      change =
-        useUndoStacks.getState()[game.id]?.at(-1)?.inverse ?? buildLastBatchRemoval(game, log);
+      updateUndoStack(game.id, (stack) => dropToLogEntry(stack, log));
+      entry = useUndoStacks.getState()[game.id]?.at(-1);
+      change = entry?.type === 'log' ? entry.inverse : buildLastBatchRemoval({ ...record, log });
       return change;
     },
     removeEntry: () =>
-      updateUndoStack(game.id, (stack) => stack.filter(({ inverse }) => inverse !== change)),
+      updateUndoStack(game.id, (stack) => stack.filter((other) => other !== entry)),
   };
+}
+
+interface UndoCallbacks {
+  onPeriodUndone: () => void;
+  /** Receives the change that was undone. */
+  onLogUndone: (change: LogChange) => void;
 }
 
 interface GameUndo {
   canUndo: boolean;
-  /** `onLogRestored` receives the change that was undone, unless that was Next period. */
-  undoLastAction: (onLogRestored: (undone: LogChange) => void) => void;
+  undoLastAction: (callbacks: UndoCallbacks) => void;
 }
 
-export function useGameUndo({ game, log }: GameRecord): GameUndo {
+export function useGameUndo(record: GameRecord): GameUndo {
+  const { game, log } = record;
   const stack = useUndoStacks((stacks) => stacks[game.id]) ?? [];
   const updateClock = useUpdateClock(game);
   const publishLog = usePublishLog(game.id);
@@ -66,25 +85,26 @@ export function useGameUndo({ game, log }: GameRecord): GameUndo {
     (session, buildChange) => writeLogChange(session, game.id, buildChange),
     'autosave',
   );
-  const previousClock = findRestorableClock(stack, game);
 
-  function undoLastAction(onLogRestored: (undone: LogChange) => void): void {
-    if (previousClock) return updateClock({ type: 'restore', previous: previousClock });
-    const { buildChange, removeEntry } = createUndoRequest(game);
+  function undoLastAction({ onPeriodUndone, onLogUndone }: UndoCallbacks): void {
+    const previous = popRestorableClock(record);
+    if (previous) {
+      updateClock({ type: 'restore', previous });
+      return onPeriodUndone();
+    }
+    const { buildChange, removeEntry } = createUndoRequest(record);
     write(buildChange, {
       onSuccess: (result) => {
         removeEntry();
         publishLog(result);
-        onLogRestored(result.inverse);
+        onLogUndone(result.inverse);
       },
     });
   }
 
-  return {
-    canUndo:
-      previousClock !== undefined ||
-      findRemovableBatchId(game, log) !== null ||
-      dropUndoneEntries(stack, log).length > 0,
-    undoLastAction,
-  };
+  const canUndo =
+    game.status === 'live'
+      ? stack.length > 0 || log.length > 0
+      : dropToLogEntry(stack, log).length > 0;
+  return { canUndo, undoLastAction };
 }

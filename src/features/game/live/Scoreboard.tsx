@@ -14,13 +14,7 @@ import { useTranslator } from '@/hooks/use-language';
 import { showToast } from '@/hooks/use-notices';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { getPeriodLabel } from '@/i18n/labels';
-import {
-  getRemainingMs,
-  pushPeriodEntry,
-  type Clock,
-  type ClockCommand,
-  type Game,
-} from '@/lacrosse/game';
+import { getRemainingMs, type Clock, type ClockCommand, type Game } from '@/lacrosse/game';
 import { formatDuration } from '@/lib/dates';
 
 /** The only part of the scoreboard that renders while the clock runs. */
@@ -94,7 +88,8 @@ export function Scoreboard({
   const [hasExpired, setHasExpired] = useState(false);
 
   function advancePeriod(): void {
-    updateUndoStack(game.id, (stack) => pushPeriodEntry(stack, game));
+    const entry = { type: 'period', previousClock: game, changedAt: Date.now() } as const;
+    updateUndoStack(game.id, (stack) => [...stack, entry]);
     updateClock({ type: 'setPeriod', period: period + 1 });
     showToast(t('game.periodEnded', { period: getPeriodLabel(t, timing, period) }));
   }

@@ -30,7 +30,12 @@ export function UndoButton({ record }: { record: GameRecord }): ReactElement {
       icon="arrow-undo-outline"
       label={t('common.undo')}
       disabled={isLocked || !canUndo}
-      onPress={() => undoLastAction(announceUndo)}
+      onPress={() =>
+        undoLastAction({
+          onLogUndone: announceUndo,
+          onPeriodUndone: () => showToast(t('game.undone', { name: t('game.nextPeriod') })),
+        })
+      }
       testID="live-undo"
     />
   );
