@@ -38,14 +38,12 @@ export function useDatabase(): Database {
   return database;
 }
 
-/**
- * Returns undefined until the first result. A screen that is not focused does not refetch.
- * With no `topics`, no write refreshes the result, so it lasts only while a focused screen uses it.
- */
+/** Returns undefined until the first result. A screen that is not focused does not refetch. */
 export function useDatabaseQuery<Result>(
   queryKey: QueryKey,
   topics: Topic[],
   operation: Operation<Result>,
+  options: { gcTime?: number; enabled?: boolean } = {},
 ): Result | undefined {
   const database = useDatabase();
   const isFocused = useIsFocused();
@@ -54,11 +52,11 @@ export function useDatabaseQuery<Result>(
     queryKey,
     queryFn: () => database.read(operation),
     meta: { topics },
-    gcTime: topics.length === 0 ? 0 : undefined,
     // A screen that is prerendered loads its data once.
     subscribed: isFocused || !hasLoaded,
     placeholderData: keepPreviousData,
     throwOnError: true,
+    ...options,
   });
   if (!hasLoaded && data !== undefined) setHasLoaded(true);
   return data;

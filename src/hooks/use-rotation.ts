@@ -12,16 +12,28 @@ import { useSeasonScope } from './use-stats';
 import { useTeam } from './use-teams';
 import { useWrite, type Write } from './use-write';
 
-/** Has no topics: it replays a whole season, which the screens of one game do not change. */
-export function useSeasonDebt(event: ScheduleEvent): PlanContext['seasonDebt'] | undefined {
-  return useDatabaseQuery(['season-debt', event.seasonId], [], (session) =>
-    readSeasonDebt(session, event),
+/**
+ * Replays a whole season, which the screens of one game do not change. It therefore has no topics,
+ * and is discarded as soon as no focused screen uses it.
+ */
+export function useSeasonDebt(
+  event: ScheduleEvent,
+  isEnabled = true,
+): PlanContext['seasonDebt'] | undefined {
+  return useDatabaseQuery(
+    ['season-debt', event.seasonId],
+    [],
+    (session) => readSeasonDebt(session, event),
+    { gcTime: 0, enabled: isEnabled },
   );
 }
 
-export function usePlanContext({ game, event, attendance }: GameRecord): PlanContext | undefined {
+export function usePlanContext(
+  { game, event, attendance }: GameRecord,
+  isEnabled = true,
+): PlanContext | undefined {
   const players = useRoster();
-  const seasonDebt = useSeasonDebt(event);
+  const seasonDebt = useSeasonDebt(event, isEnabled);
   return seasonDebt && { game, players, attendance, seasonDebt };
 }
 

@@ -28,7 +28,7 @@ export interface Substitutions {
 export function useSubstitutions(record: GameRecord): Substitutions {
   const t = useTranslator();
   const { game, log, plan } = record;
-  const context = usePlanContext(record);
+  const context = usePlanContext(record, plan !== null);
   const players = useAllPlayers();
   const writer = useGameLogWriter(game.id);
   const onField = getOnField(game, log);
