@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,13 +32,17 @@ function ScreenNotices({ offset }: { offset?: number }): ReactNode {
   return isTopmost && <NoticeHost edge="bottom" offset={offset} />;
 }
 
+function AboveKeyboard(props: ViewProps): ReactElement {
+  return <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }} {...props} />;
+}
+
 function ScreenBody({
   body,
   noticeOffset,
   children,
 }: Pick<ScreenProps, 'body' | 'noticeOffset' | 'children'>): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const notices = <ScreenNotices offset={noticeOffset} />;
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: styles.scrollContent,
@@ -50,19 +54,15 @@ function ScreenBody({
     return (
       <>
         <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...scrollProps} />
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          pointerEvents="box-none"
-          style={StyleSheet.absoluteFill}
-        >
-          <ScreenNotices />
-        </KeyboardStickyView>
+        <AboveKeyboard pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+          {notices}
+        </AboveKeyboard>
       </>
     );
   return (
     <>
       {body === 'scroll' ? <ScrollView {...scrollProps} /> : children}
-      <ScreenNotices offset={noticeOffset} />
+      {notices}
     </>
   );
 }
@@ -98,11 +98,7 @@ export function Screen({
             </ScreenBody>
           )}
         </View>
-        {body === 'form' ? (
-          <KeyboardStickyView offset={{ opened: insets.bottom }}>{dockView}</KeyboardStickyView>
-        ) : (
-          dockView
-        )}
+        {body === 'form' ? <AboveKeyboard>{dockView}</AboveKeyboard> : dockView}
       </View>
     </View>
   );

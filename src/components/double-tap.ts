@@ -23,11 +23,13 @@ function readTouch({ nativeEvent, timeStamp }: GestureResponderEvent): Touch {
 }
 
 export function trackTouchStart(event: GestureResponderEvent): void {
-  currentTouch = readTouch(event);
+  const touch = readTouch(event);
   isSecondTap =
     lastRelease !== null &&
-    currentTouch.time - lastRelease.time < MAX_INTERVAL_MS &&
-    measureDistance(currentTouch, lastRelease) < MAX_DISTANCE;
+    touch.time - lastRelease.time < MAX_INTERVAL_MS &&
+    measureDistance(touch, lastRelease) < MAX_DISTANCE;
+  // A second tap does not start another double tap, which would block a whole series.
+  currentTouch = isSecondTap ? null : touch;
 }
 
 export function trackTouchEnd(event: GestureResponderEvent): void {

@@ -1,5 +1,5 @@
 import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useTranslator } from '@/hooks/use-language';
@@ -31,10 +31,15 @@ export function SheetPage({
 }: SheetPageProps): ReactElement {
   const t = useTranslator();
   const styles = useStyles();
-  const { titleId, closeSheet } = use(SheetContext);
+  const { isOpen, titleId, closeSheet } = use(SheetContext);
   const scrollRef = useRef<ScrollView>(null);
-  // A page that stays mounted, such as the player picker, starts each new question at the top.
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [title]);
+  // A page appears after its modal, and the player picker stays mounted between questions.
+  useEffect(() => {
+    if (!isOpen) return;
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [isOpen, title]);
+
   return (
     <>
       <View style={styles.handle} />

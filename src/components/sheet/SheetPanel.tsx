@@ -13,7 +13,11 @@ import { Deferred } from '../Deferred';
 import { consumeSecondTap, trackTouchEnd, trackTouchStart } from '../double-tap';
 import { NoticeHost } from '../NoticeHost';
 
-export const SheetContext = createContext({ titleId: '', closeSheet: (): void => undefined });
+export const SheetContext = createContext({
+  isOpen: false,
+  titleId: '',
+  closeSheet: (): void => undefined,
+});
 
 export function useCloseSheet(): () => void {
   return use(SheetContext).closeSheet;
@@ -72,7 +76,7 @@ export function SheetPanel({
         {/* The scrim paints first, and the page renders while the native modal is presented. */}
         <Deferred>
           <SlidingPanel isOpen={isOpen}>
-            <SheetContext value={{ titleId, closeSheet }}>{children}</SheetContext>
+            <SheetContext value={{ isOpen, titleId, closeSheet }}>{children}</SheetContext>
           </SlidingPanel>
         </Deferred>
         {isOpen && <NoticeHost edge="top" />}

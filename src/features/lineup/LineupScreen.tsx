@@ -8,8 +8,13 @@ import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/sheet';
 import { useLanguage, useTranslator } from '@/hooks/use-language';
-import { useEditWorkingLineup, useSavedLineups, useWorkingLineup } from '@/hooks/use-lineups';
-import { showToast } from '@/hooks/use-notices';
+import {
+  useEditWorkingLineup,
+  useSavedLineups,
+  useWorkingLineup,
+  type WorkingLineup,
+} from '@/hooks/use-lineups';
+import { hideToast, showToast } from '@/hooks/use-notices';
 import { useRoster } from '@/hooks/use-players';
 import { useSetMode, useTeam } from '@/hooks/use-teams';
 import { isSameVariant, MODES } from '@/lacrosse/formats';
@@ -39,7 +44,7 @@ export function LineupScreen(): ReactElement {
   const roster = useRoster();
   const lineup = useWorkingLineup();
   const savedLineups = useSavedLineups();
-  const editLineup = useEditWorkingLineup();
+  const storeLineup = useEditWorkingLineup();
   const setMode = useSetMode();
   const [page, setPage] = useState<PageName | null>(null);
   if (!lineup) return <MissingRecordScreen isLoading />;
@@ -47,6 +52,12 @@ export function LineupScreen(): ReactElement {
   const source = findById(savedLineups ?? [], lineup.sourceId);
   const formationName = getFormationName(lineup.formation, language);
   const hasOtherFormat = !isSameVariant({ ...team, mode: lineup.formation.mode }, lineup.formation);
+
+  function editLineup(edited: WorkingLineup): void {
+    // The Undo of an earlier Auto would discard this edit.
+    hideToast();
+    storeLineup(edited);
+  }
 
   const fillAutomatically = (): void => {
     const filled = { ...lineup, assignments: buildAutoAssignments(lineup.formation, roster) };

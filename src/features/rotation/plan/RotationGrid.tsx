@@ -104,6 +104,7 @@ export function RotationGrid({
             onScroll={({ nativeEvent }) =>
               headerRef.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
             }
+            bounces={false}
             scrollEventThrottle={16}
             contentContainerStyle={styles.grow}
           >
