@@ -67,6 +67,7 @@ export const transferStrings = {
     checking: 'Checking the file…',
     restoreTitle: 'Restore this backup?',
     restoreMessage: 'It replaces everything on this device. You can undo the restore afterwards.',
+    firstRestoreMessage: 'Everything in it will be added to this device.',
     restoreAction: 'Restore',
     restored: 'Your data is restored',
     undo: 'Undo restore',

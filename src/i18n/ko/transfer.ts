@@ -62,6 +62,7 @@ export const transferStrings: Translation<typeof english.transferStrings> = {
     checking: '파일을 확인하는 중…',
     restoreTitle: '이 백업을 복원할까요?',
     restoreMessage: '이 기기의 모든 데이터를 바꿉니다. 복원은 나중에 되돌릴 수 있습니다.',
+    firstRestoreMessage: '백업의 모든 데이터를 이 기기로 가져옵니다.',
     restoreAction: '복원',
     restored: '데이터를 복원했습니다',
     undo: '복원 되돌리기',

@@ -7,6 +7,7 @@ import { useRestoreBackup, useUndoRestore, type BackupPreview } from '@/hooks/us
 import { clearUndoStacks } from '@/hooks/use-game-undo';
 import { useTranslator } from '@/hooks/use-language';
 import { discardFailedWrites, showToast } from '@/hooks/use-notices';
+import { useTeamList } from '@/hooks/use-teams';
 import { i18n } from '@/i18n';
 import { formatStart } from '@/i18n/date-labels';
 
@@ -31,12 +32,13 @@ export function RestorePage({
 }): ReactElement {
   const t = useTranslator();
   const [progress, setProgress] = useState<number | null>(null);
+  const hasTeams = useTeamList().length > 0;
   const restoreBackup = useRestoreBackup(setProgress);
   const onSuccess = useFinishRestore();
   return (
     <ConfirmPage
       title={t('backup.restoreTitle')}
-      message={t('backup.restoreMessage')}
+      message={t(hasTeams ? 'backup.restoreMessage' : 'backup.firstRestoreMessage')}
       confirmLabel={t('backup.restoreAction')}
       onConfirm={() => restoreBackup(backup, { onSuccess })}
     >
