@@ -66,12 +66,18 @@ export const LogEntry = memo(function LogEntry({
           {formatStamp(t, timing, stamp)}
         </AppText>
       )}
-      <AppText variant="detail" numberOfLines={isFold ? undefined : 2} style={layout.fill}>
-        <AppText variant="label" color={color}>
-          {getKindLabel(t, event.kind, mode)}
+      {foldSummary ? (
+        <AppText variant="detail" style={layout.fill}>
+          {foldSummary}
         </AppText>
-        {`  ${foldSummary ?? describeEventDetail(t, event, players)}`}
-      </AppText>
+      ) : (
+        <AppText variant="detail" numberOfLines={2} style={layout.fill}>
+          <AppText variant="label" color={color}>
+            {getKindLabel(t, event.kind, mode)}
+          </AppText>
+          {isFold ? '' : `  ${describeEventDetail(t, event, players)}`}
+        </AppText>
+      )}
       <Icon name={isFold ? 'chevron-expand' : 'chevron-forward'} size={14} color="inkMuted" />
     </Touchable>
   );
@@ -144,6 +150,7 @@ const useStyles = createThemedStyles((colors) =>
       alignItems: 'center',
       gap: SPACE.sm,
       minHeight: TOUCH_TARGET,
+      paddingVertical: 2,
       borderBottomWidth: 1,
       borderColor: colors.fill,
     },
