@@ -53,6 +53,8 @@ export async function startLiveGame(page, options = {}) {
 export async function finishGame(page) {
   await tapEach(page, 'end-game', 'confirm', 'ratings-save');
   await expect(findFirst(page, 'share-result')).toBeVisible();
+  // The cards beneath the result render after the first frame.
+  await expect(findFirst(page, 'open-log')).toBeVisible();
 }
 
 export async function enterResult(page, opponent, ourScore, theirScore) {
