@@ -8,9 +8,10 @@ export function useHasPainted(initialValue = false): boolean {
   const [hasPainted, setHasPainted] = useState(initialValue);
   // Not useDeferredValue, which skips its initial value inside another deferred render.
   useEffect(() => {
+    if (hasPainted) return undefined;
     const request = requestAnimationFrame(() => startTransition(() => setHasPainted(true)));
     return () => cancelAnimationFrame(request);
-  }, []);
+  }, [hasPainted]);
   return hasPainted;
 }
 

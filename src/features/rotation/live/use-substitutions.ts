@@ -31,16 +31,17 @@ export function useSubstitutions(record: GameRecord): Substitutions {
   const context = usePlanContext(record, plan !== null);
   const players = useAllPlayers();
   const writer = useGameLogWriter(game.id);
-  const onField = getOnField(game, log);
 
   function saveBatch(substitutions: MatchEventFields[], target: Assignments): void {
     if (substitutions.length === 0) return;
+    const change = diffFields(getOnField(game, log), target);
     writer.saveEvents(createSubstitutionBatch(record, substitutions), () =>
-      showToast(describeFieldChange(t, diffFields(onField, target), players) || t('subs.saved')),
+      showToast(describeFieldChange(t, change, players) || t('subs.saved')),
     );
   }
 
   function recordDeparture(playerId: string, departure: Stamp): void {
+    const onField = getOnField(game, log);
     const substitutions = listSubstitutions(game, onField, movePlayer(onField, playerId, null));
     writer.saveDeparture({ playerId, departure }, createSubstitutionBatch(record, substitutions));
   }
@@ -49,8 +50,9 @@ export function useSubstitutions(record: GameRecord): Substitutions {
     planField: (shiftIndex) =>
       context && plan ? planNextField(context, record, plan, shiftIndex) : null,
     applyShift: (shiftIndex, target) =>
-      saveBatch(listShiftSubstitutions(game, onField, target, shiftIndex), target),
-    changeField: (target) => saveBatch(listSubstitutions(game, onField, target), target),
+      saveBatch(listShiftSubstitutions(game, getOnField(game, log), target, shiftIndex), target),
+    changeField: (target) =>
+      saveBatch(listSubstitutions(game, getOnField(game, log), target), target),
     recordDeparture,
   };
 }
